@@ -1,0 +1,1 @@
+//! Review analysis: reviews in, scores and evidence out.

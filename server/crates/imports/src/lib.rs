@@ -1,0 +1,1 @@
+//! Readers for review and price history files.

@@ -1,0 +1,1 @@
+//! Amazon links, product page parser and HTTP client.

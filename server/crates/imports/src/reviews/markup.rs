@@ -1,0 +1,23 @@
+use std::sync::LazyLock;
+
+use regex::Regex;
+
+static LINE_BREAK: LazyLock<Regex> =
+    LazyLock::new(|| Regex::new(r"<(?i-u:br) ?/?>|\r\n").expect("the pattern is valid"));
+
+/// `[[ASIN:<id> <link text>]]` is a product link and `[[VIDEOID:<hash>]]` an embedded video.
+static EMBED: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new(r"\[\[(?:ASIN:[0-9A-Za-z]{10} ?(.*?\]*)|VIDEOID:[0-9A-Za-z]*)\]\]")
+        .expect("the pattern is valid")
+});
+
+/// Converts the data set's markup to the text that the product page shows.
+///
+/// Any other angle brackets are the reviewer's own text. U+0000 is removed because PostgreSQL
+/// cannot store it.
+pub fn convert_to_plain_text(markup: &str) -> String {
+    let text = LINE_BREAK.replace_all(markup, "\n");
+    let text = EMBED.replace_all(&text, "$1");
+    let text = html_escape::decode_html_entities(&text);
+    text.replace('\0', "").trim().to_owned()
+}

@@ -1,3 +1,10 @@
 module.exports = {
   preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  testMatch: ['**/*.test.ts?(x)'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  // These packages publish untranspiled source or ES modules only.
+  transformIgnorePatterns: ['node_modules/(?!react-native|@react-native|@react-navigation|uuid)'],
 };

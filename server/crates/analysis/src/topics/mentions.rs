@@ -1,0 +1,101 @@
+//! Finds the topics that one review reports.
+
+use std::cmp::Reverse;
+use std::ops::Range;
+
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use super::excerpt::{TextRange, build_excerpt};
+use super::pattern::PatternMatch;
+use super::rule_set::{Phrase, RULE_SET};
+use super::tokenizer::{Tokens, tokenize_text};
+use super::topic::Topic;
+
+/// The highest rating at which weak phrases count.
+pub(super) const MAX_LOW_STARS: u8 = 3;
+/// A longer match spans filler, such as a run of symbols, rather than a phrase.
+const MAX_MATCH_BYTES: usize = 200;
+
+/// One review's report of one topic.
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct TopicMention {
+    pub topic: Topic,
+    /// The sentence with the match. A long sentence is cut, with an ellipsis at each cut.
+    pub excerpt: String,
+    /// The match in `excerpt`.
+    pub matched_range: TextRange,
+    /// The match in the review's text; null if only the title reports the topic.
+    #[schema(required)]
+    pub text_range: Option<TextRange>,
+    /// Whether the phrase would count at any rating.
+    pub is_clear: bool,
+    /// The review's rating.
+    pub stars: u8,
+}
+
+/// Returns at most one mention per topic, in topic order. A match in `text` takes precedence over
+/// one in `title`.
+pub fn find_topic_mentions(stars: u8, title: &str, text: &str) -> Vec<TopicMention> {
+    let mut mentions = find_field_mentions(stars, text);
+    for mention in find_field_mentions(stars, title) {
+        if mentions.iter().all(|other| other.topic != mention.topic) {
+            mentions.push(TopicMention {
+                text_range: None,
+                ..mention
+            });
+        }
+    }
+    mentions.sort_by_key(|mention| mention.topic);
+    mentions
+}
+
+fn find_field_mentions(stars: u8, field: &str) -> Vec<TopicMention> {
+    let rules = &*RULE_SET;
+    let tokens = tokenize_text(field, &rules.lexicon);
+    let mut matches = rules.phrases.find_matches(&tokens.words);
+    matches.retain(|found| {
+        (found.value.is_clear || stars <= MAX_LOW_STARS)
+            && get_byte_range(&tokens, found).len() <= MAX_MATCH_BYTES
+    });
+    if matches.is_empty() {
+        return Vec::new();
+    }
+    let suppressions = rules.context.find_suppressions(&tokens.words);
+    matches.retain(|found| !suppressions.contains(found.value.topic, found.start));
+
+    // Per topic, keep the first clear match, or else the first weak one, at its longest.
+    matches.sort_by_key(|found| {
+        (
+            found.value.topic,
+            !found.value.is_clear,
+            found.start,
+            Reverse(found.end),
+        )
+    });
+    matches.dedup_by_key(|found| found.value.topic);
+
+    let build_mention = |found: &PatternMatch<Phrase>| {
+        let byte_range = get_byte_range(&tokens, found);
+        let (excerpt, matched_range) = build_excerpt(
+            field,
+            &tokens,
+            rules.context.sentence_end,
+            byte_range.clone(),
+        );
+        TopicMention {
+            topic: found.value.topic,
+            excerpt,
+            matched_range,
+            text_range: Some(TextRange::from_byte_range(field, byte_range)),
+            is_clear: found.value.is_clear,
+            stars,
+        }
+    };
+    matches.iter().map(build_mention).collect()
+}
+
+fn get_byte_range(tokens: &Tokens, found: &PatternMatch<Phrase>) -> Range<usize> {
+    tokens.byte_ranges[found.start].start..tokens.byte_ranges[found.end - 1].end
+}

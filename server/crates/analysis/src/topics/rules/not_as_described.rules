@@ -1,0 +1,2 @@
+clear: not as (described|advertised|pictured)
+  example: Not as described.

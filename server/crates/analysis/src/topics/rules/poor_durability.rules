@@ -1,0 +1,2 @@
+clear: fell apart | (broke|snapped|ripped) (after|within)
+  example: It fell apart.

@@ -1,0 +1,2 @@
+clear: (stopped|quit) working | (will|would) not (turn|power) (on|up)
+  example: It stopped working.

@@ -1,0 +1,2 @@
+clear: (support|service|seller) never (replied|responded) | not honor the warranty
+  example: Support never replied.

@@ -1,0 +1,139 @@
+//! Finds sets of new reviewers who reviewed the same other products within days of each other.
+
+use std::collections::HashMap;
+
+use chrono::NaiveDate;
+
+use crate::input::{OtherReview, ReviewerHistory};
+use crate::sample::SampleReview;
+
+const MIN_SET_SIZE: usize = 4;
+/// A reviewer is new for this many days after their first known review.
+const NEW_REVIEWER_DAYS: i64 = 90;
+/// The set's reviews of each other product must fall within this many days of each other.
+const MAX_SPREAD_DAYS: i64 = 7;
+/// Bounds the product pairs per reviewer. The reviews nearest in time to this one are kept.
+const MAX_OTHER_PRODUCTS: usize = 12;
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq)]
+pub enum ReviewerMatch {
+    /// No review of another product is known for this reviewer.
+    Untested,
+    Independent,
+    Member {
+        reviewer_count: usize,
+    },
+}
+
+/// One reviewer's reviews of two other products. The field order is the sort order.
+#[derive(PartialEq, Eq, PartialOrd, Ord)]
+struct ProductPair<'a> {
+    product_keys: [&'a str; 2],
+    dates: [NaiveDate; 2],
+    reviewer_id: &'a str,
+}
+
+/// Returns one item per review. `reviews` must be in ascending date order.
+pub fn find_reviewer_matches(
+    reviews: &[SampleReview],
+    histories: &HashMap<String, ReviewerHistory>,
+) -> Vec<ReviewerMatch> {
+    let mut matches: HashMap<&str, ReviewerMatch> = HashMap::new();
+    let mut pairs = Vec::new();
+    for review in reviews {
+        let Some((reviewer_id, history)) = review
+            .reviewer_id
+            .and_then(|id| histories.get_key_value(id))
+        else {
+            continue;
+        };
+        if matches.contains_key(reviewer_id.as_str()) {
+            continue;
+        }
+        let other_reviews = select_other_reviews(review, history);
+        if !other_reviews.is_empty() {
+            matches.insert(reviewer_id, ReviewerMatch::Independent);
+        }
+        if (review.date - history.first_seen).num_days() <= NEW_REVIEWER_DAYS {
+            pairs.extend(list_product_pairs(reviewer_id, &other_reviews));
+        }
+    }
+
+    pairs.sort_unstable();
+    for same_products in pairs.chunk_by(|left, right| left.product_keys == right.product_keys) {
+        let members = find_set_members(same_products);
+        let reviewer_count = members.len();
+        for reviewer_id in members {
+            matches.insert(reviewer_id, ReviewerMatch::Member { reviewer_count });
+        }
+    }
+    reviews
+        .iter()
+        .map(|review| review.reviewer_id.and_then(|id| matches.get(id)))
+        .map(|found| found.copied().unwrap_or(ReviewerMatch::Untested))
+        .collect()
+}
+
+/// Returns at most one review per product, sorted by product key.
+fn select_other_reviews<'a>(
+    review: &SampleReview,
+    history: &'a ReviewerHistory,
+) -> Vec<&'a OtherReview> {
+    let mut others: Vec<_> = history
+        .other_reviews
+        .iter()
+        .filter(|other| {
+            (other.date, other.text_fingerprint) != (review.date, review.text_fingerprint)
+        })
+        .collect();
+    others.sort_by_key(|other| {
+        let distance = (other.date - review.date).abs();
+        (
+            distance,
+            other.date,
+            other.text_fingerprint,
+            &other.product_key,
+        )
+    });
+    // A review that is listed under several variants of a product counts once.
+    others.dedup_by_key(|other| (other.date, other.text_fingerprint));
+    others.truncate(MAX_OTHER_PRODUCTS);
+    others.sort_by_key(|other| &other.product_key);
+    others.dedup_by(|left, right| left.product_key == right.product_key);
+    others
+}
+
+fn list_product_pairs<'a>(
+    reviewer_id: &'a str,
+    others: &[&'a OtherReview],
+) -> impl Iterator<Item = ProductPair<'a>> {
+    others.iter().enumerate().flat_map(move |(index, first)| {
+        others[index + 1..].iter().map(move |second| ProductPair {
+            product_keys: [&first.product_key, &second.product_key],
+            dates: [first.date, second.date],
+            reviewer_id,
+        })
+    })
+}
+
+/// `pairs` all name the same two products and are sorted by date.
+fn find_set_members<'a>(pairs: &[ProductPair<'a>]) -> Vec<&'a str> {
+    let is_simultaneous = |window: &&[ProductPair]| {
+        window.iter().all(|left| {
+            window.iter().all(|right| {
+                (0..2).all(|side| {
+                    (left.dates[side] - right.dates[side]).num_days() <= MAX_SPREAD_DAYS
+                })
+            })
+        })
+    };
+    let mut members: Vec<_> = pairs
+        .windows(MIN_SET_SIZE)
+        .filter(is_simultaneous)
+        .flatten()
+        .map(|pair| pair.reviewer_id)
+        .collect();
+    members.sort_unstable();
+    members.dedup();
+    members
+}

@@ -1,0 +1,69 @@
+use std::time::Duration;
+
+use anyhow::Context;
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
+use sqlx::{Connection, PgConnection, PgPool};
+
+use crate::config::DatabaseConfig;
+
+/// Bounds how long a request waits for its 503 while the database is unreachable.
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(2);
+/// A connection in constant use skips the ping, which would double its round trips.
+const IDLE_TIME_BEFORE_PING: Duration = Duration::from_secs(1);
+
+/// Applies the migrations and opens the pool.
+pub async fn connect_database(config: &DatabaseConfig) -> anyhow::Result<PgPool> {
+    let options: PgConnectOptions = config
+        .database_url
+        .parse()
+        .context("DATABASE_URL is not a PostgreSQL URL")?;
+    // Unlike the pool, which reports a timeout, a direct connection reports the cause of a failure.
+    let mut connection = PgConnection::connect_with(&options)
+        .await
+        .context("cannot connect to the database at DATABASE_URL")?;
+    sqlx::migrate!()
+        .run(&mut connection)
+        .await
+        .context("cannot apply the migrations")?;
+    connection.close().await?;
+    Ok(create_pool(options, config.database_max_connections))
+}
+
+pub fn create_pool(options: PgConnectOptions, max_connections: u32) -> PgPool {
+    PgPoolOptions::new()
+        .max_connections(max_connections)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > IDLE_TIME_BEFORE_PING {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
+        .connect_lazy_with(options)
+}
+
+pub async fn ping_database(pool: &PgPool) -> sqlx::Result<()> {
+    pool.acquire().await?.ping().await
+}
+
+/// Whether `error` is an outage that a later attempt can outlast, rather than a defect.
+pub fn is_database_unavailable(error: &sqlx::Error) -> bool {
+    // SQLSTATE: connection exception, insufficient resources, operator intervention, and a
+    // database that does not accept connections.
+    const OUTAGE_CODE_PREFIXES: [&str; 4] = ["08", "53", "57", "55000"];
+    match error {
+        sqlx::Error::Io(_)
+        | sqlx::Error::Tls(_)
+        | sqlx::Error::PoolTimedOut
+        | sqlx::Error::PoolClosed => true,
+        sqlx::Error::Database(error) => error.code().is_some_and(|code| {
+            OUTAGE_CODE_PREFIXES
+                .iter()
+                .any(|prefix| code.starts_with(prefix))
+        }),
+        _ => false,
+    }
+}

@@ -1,0 +1,170 @@
+use std::net::IpAddr;
+
+use chrono::{DateTime, Utc};
+use serde::{Deserialize, Serialize};
+use serde_with::rust::double_option;
+use sqlx::PgPool;
+use utoipa::ToSchema;
+use uuid::{Uuid, Version};
+
+use super::error::{ApiError, ApiResult};
+use super::rate_limits::{Counter, count_request, delete_counter};
+
+const MAX_PUSH_TOKEN_LENGTH: usize = 512;
+
+/// The only credential. It implements neither `Debug` nor `Display`, which keeps it out of logs.
+#[derive(Clone, Copy, PartialEq, Eq, Hash, Deserialize)]
+pub struct DeviceId(pub Uuid);
+
+#[derive(Clone, Copy, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "camelCase")]
+#[sqlx(type_name = "platform", rename_all = "camelCase")]
+pub enum Platform {
+    Ios,
+    Android,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Device {
+    platform: Platform,
+    has_push_token: bool,
+    analytics_opt_out: bool,
+    created_at: DateTime<Utc>,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct DeviceRegistration {
+    /// A version 4 UUID that the app generates.
+    #[schema(value_type = Uuid)]
+    id: DeviceId,
+    platform: Platform,
+    #[serde(flatten)]
+    settings: DeviceSettings,
+}
+
+/// An omitted field keeps its value.
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct DeviceSettings {
+    /// A token resumes the device's paused alerts; `null` pauses its watching alerts.
+    #[serde(default, with = "double_option")]
+    #[schema(value_type = Option<String>, min_length = 1, max_length = 512, pattern = "^[!-~]+$")]
+    push_token: Option<Option<String>>,
+    analytics_opt_out: Option<bool>,
+}
+
+/// Creates the device, or updates it if it exists. Only a new device counts towards
+/// `hourly_limit`.
+pub async fn register_device(
+    pool: &PgPool,
+    registration: DeviceRegistration,
+    client_address: IpAddr,
+    hourly_limit: i32,
+) -> ApiResult<Device> {
+    let device_id = registration.id;
+    if device_id.0.get_version() != Some(Version::Random) {
+        return Err(ApiError::InvalidRequest(
+            "id must be a version 4 UUID".into(),
+        ));
+    }
+    validate_settings(&registration.settings)?;
+
+    let mut transaction = pool.begin().await?;
+    let insertion = sqlx::query!(
+        "INSERT INTO devices (id, platform, analytics_opt_out) VALUES ($1, $2, false)
+         ON CONFLICT (id) DO NOTHING",
+        device_id.0,
+        registration.platform as Platform,
+    )
+    .execute(&mut *transaction)
+    .await?;
+    if insertion.rows_affected() > 0 {
+        let counter = Counter::Registrations(client_address);
+        count_request(&mut *transaction, counter, hourly_limit).await?;
+    }
+    let device = apply_settings(&mut transaction, device_id, registration.settings).await?;
+    transaction.commit().await?;
+    Ok(device)
+}
+
+pub async fn update_device(
+    pool: &PgPool,
+    device_id: DeviceId,
+    settings: DeviceSettings,
+) -> ApiResult<Device> {
+    validate_settings(&settings)?;
+    let mut transaction = pool.begin().await?;
+    let device = apply_settings(&mut transaction, device_id, settings).await?;
+    transaction.commit().await?;
+    Ok(device)
+}
+
+/// Deletes the device with its alerts, notifications, events and check counter.
+pub async fn delete_device(pool: &PgPool, device_id: DeviceId) -> sqlx::Result<()> {
+    let mut transaction = pool.begin().await?;
+    sqlx::query!("DELETE FROM devices WHERE id = $1", device_id.0)
+        .execute(&mut *transaction)
+        .await?;
+    delete_counter(&mut *transaction, Counter::Checks(device_id)).await?;
+    transaction.commit().await
+}
+
+/// Fails unless the device is registered. Writes at most once a day, to record that it was seen.
+pub async fn authenticate_device(pool: &PgPool, device_id: DeviceId) -> ApiResult<()> {
+    let was_seen_today = sqlx::query_scalar!(
+        r#"SELECT last_seen_date = current_date AS "was_seen_today!" FROM devices WHERE id = $1"#,
+        device_id.0,
+    )
+    .fetch_optional(pool)
+    .await?
+    .ok_or(ApiError::UnknownDevice)?;
+    if !was_seen_today {
+        sqlx::query!(
+            "UPDATE devices SET last_seen_date = current_date WHERE id = $1",
+            device_id.0,
+        )
+        .execute(pool)
+        .await?;
+    }
+    Ok(())
+}
+
+fn validate_settings(settings: &DeviceSettings) -> ApiResult<()> {
+    let Some(Some(token)) = &settings.push_token else {
+        return Ok(());
+    };
+    if (1..=MAX_PUSH_TOKEN_LENGTH).contains(&token.len())
+        && token.bytes().all(|byte| byte.is_ascii_graphic())
+    {
+        return Ok(());
+    }
+    Err(ApiError::InvalidRequest(format!(
+        "pushToken must have 1 to {MAX_PUSH_TOKEN_LENGTH} visible ASCII characters"
+    )))
+}
+
+async fn apply_settings(
+    transaction: &mut sqlx::PgTransaction<'_>,
+    device_id: DeviceId,
+    settings: DeviceSettings,
+) -> ApiResult<Device> {
+    let sets_push_token = settings.push_token.is_some();
+    let device = sqlx::query_as!(
+        Device,
+        r#"UPDATE devices SET
+               push_token = CASE WHEN $2 THEN $3 ELSE push_token END,
+               analytics_opt_out = coalesce($4, analytics_opt_out)
+           WHERE id = $1
+           RETURNING platform AS "platform: Platform", push_token IS NOT NULL AS "has_push_token!",
+               analytics_opt_out, created_at"#,
+        device_id.0,
+        sets_push_token,
+        settings.push_token.flatten(),
+        settings.analytics_opt_out,
+    )
+    .fetch_optional(&mut **transaction)
+    .await?
+    .ok_or(ApiError::UnknownDevice)?;
+    Ok(device)
+}

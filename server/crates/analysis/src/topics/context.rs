@@ -1,53 +1,66 @@
 //! Cues such as negation or hearsay, which suppress the phrases within their scope.
 
 use std::ops::Range;
-use std::str::FromStr;
+use std::slice;
 
 use super::lexicon::{WordId, WordSet};
-use super::pattern::{Pattern, PatternIndex};
+use super::pattern::Pattern;
+use super::pattern_index::PatternIndex;
 use super::topic::{Topic, TopicSet};
 
 /// The farthest that a scope extends from its cue, in tokens. Keeps unpunctuated text linear.
 const MAX_SCOPE_LENGTH: usize = 40;
 
-/// The tokens at which a cue prevents a phrase from beginning.
+/// The phrases that a cue suppresses.
 #[derive(Clone, Copy)]
-pub enum Scope {
-    /// The cue's own tokens.
-    Phrase,
-    /// The token directly after the cue.
+enum Scope {
+    /// Those that share a token with the cue.
+    Overlap,
+    /// Those that begin directly after the cue.
     Next,
-    /// From the cue's end to the next clause boundary.
+    /// Those that begin between the cue and the next clause boundary.
     Clause,
-    /// From the cue's start to the end of the sentence or a change of subject.
+    /// Those that begin in or after the cue, up to the end of the sentence or a change of subject.
     Following,
-    /// From the start of the sentence to the cue.
+    /// Those that begin earlier in the sentence.
     Preceding,
     Sentence,
-    /// The whole title or text.
+    /// All in the title or text.
     Text,
 }
 
-impl FromStr for Scope {
-    type Err = String;
-
-    fn from_str(key: &str) -> Result<Self, String> {
-        match key {
-            "ignore-phrase" => Ok(Self::Phrase),
-            "ignore-next" => Ok(Self::Next),
-            "ignore-clause" => Ok(Self::Clause),
-            "ignore-following" => Ok(Self::Following),
-            "ignore-preceding" => Ok(Self::Preceding),
-            "ignore-sentence" => Ok(Self::Sentence),
-            "ignore-text" => Ok(Self::Text),
-            _ => Err(format!("unknown key `{key}`")),
-        }
-    }
+#[derive(Clone, Copy)]
+pub struct Cue {
+    scope: Scope,
+    topics: TopicSet,
+    /// A `weaken-` cue makes phrases weak, so it has no effect on a review with low stars.
+    is_weakening: bool,
 }
 
-pub struct Cue {
-    pub scope: Scope,
-    pub topics: TopicSet,
+impl Cue {
+    /// Parses a key of the form `EFFECT-SCOPE`, such as `ignore-clause`.
+    pub fn parse(key: &str, topics: &[Topic]) -> Result<Self, String> {
+        let (is_weakening, scope_name) = match key.split_once('-') {
+            Some(("ignore", scope_name)) => (false, scope_name),
+            Some(("weaken", scope_name)) => (true, scope_name),
+            _ => return Err(format!("unknown key `{key}`")),
+        };
+        let scope = match scope_name {
+            "overlap" => Scope::Overlap,
+            "next" => Scope::Next,
+            "clause" => Scope::Clause,
+            "following" => Scope::Following,
+            "preceding" => Scope::Preceding,
+            "sentence" => Scope::Sentence,
+            "text" => Scope::Text,
+            _ => return Err(format!("unknown scope `{scope_name}`")),
+        };
+        Ok(Self {
+            scope,
+            topics: TopicSet::new(topics),
+            is_weakening,
+        })
+    }
 }
 
 pub struct ContextRules {
@@ -60,29 +73,43 @@ pub struct ContextRules {
 /// The topics that cues suppress in one text.
 pub struct Suppressions {
     in_text: TopicSet,
-    by_token: Vec<TopicSet>,
+    by_first_token: Vec<TopicSet>,
+    by_any_token: Vec<TopicSet>,
 }
 
 impl Suppressions {
-    pub fn contains(&self, topic: Topic, token_index: usize) -> bool {
-        self.in_text.contains(topic) || self.by_token[token_index].contains(topic)
+    /// Returns whether a phrase of `topic` that spans `tokens` is suppressed.
+    pub fn contains(&self, topic: Topic, tokens: Range<usize>) -> bool {
+        self.in_text.contains(topic)
+            || self.by_first_token[tokens.start].contains(topic)
+            || self.by_any_token[tokens]
+                .iter()
+                .any(|set| set.contains(topic))
     }
 }
 
 impl ContextRules {
-    pub fn find_suppressions(&self, words: &[WordId]) -> Suppressions {
-        let mut in_text = TopicSet::default();
-        let mut by_token = vec![TopicSet::default(); words.len()];
+    pub fn find_suppressions(&self, words: &[WordId], has_low_stars: bool) -> Suppressions {
+        let mut suppressions = Suppressions {
+            in_text: TopicSet::default(),
+            by_first_token: vec![TopicSet::default(); words.len()],
+            by_any_token: vec![TopicSet::default(); words.len()],
+        };
         for found in self.cues.find_matches(words) {
-            let Cue { scope, topics } = *found.value;
-            match self.resolve_scope(scope, words, found.start..found.end) {
-                Some(range) => by_token[range]
-                    .iter_mut()
-                    .for_each(|set| set.extend(topics)),
-                None => in_text.extend(topics),
+            let cue = found.value;
+            if cue.is_weakening && has_low_stars {
+                continue;
             }
+            let sets = match self.resolve_scope(cue.scope, words, found.start..found.end) {
+                Some(range) if matches!(cue.scope, Scope::Overlap) => {
+                    &mut suppressions.by_any_token[range]
+                }
+                Some(range) => &mut suppressions.by_first_token[range],
+                None => slice::from_mut(&mut suppressions.in_text),
+            };
+            sets.iter_mut().for_each(|set| set.extend(cue.topics));
         }
-        Suppressions { in_text, by_token }
+        suppressions
     }
 
     /// Returns the tokens in the scope of the cue at `cue`, or `None` for the whole text.
@@ -107,7 +134,7 @@ impl ContextRules {
         let is_subject_change =
             |index: usize| self.subject_change.find_ends(words, index).next().is_some();
         Some(match scope {
-            Scope::Phrase => cue,
+            Scope::Overlap => cue,
             Scope::Next => cue.end..upper_limit.min(cue.end + 1),
             Scope::Clause => {
                 cue.end..find_end(&|index| self.clause_boundary.contains(words[index]))

@@ -7,7 +7,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::excerpt::{TextRange, build_excerpt};
-use super::pattern::PatternMatch;
+use super::pattern_index::PatternMatch;
 use super::rule_set::{Phrase, RULE_SET};
 use super::tokenizer::{Tokens, tokenize_text};
 use super::topic::Topic;
@@ -53,17 +53,20 @@ pub fn find_topic_mentions(stars: u8, title: &str, text: &str) -> Vec<TopicMenti
 
 fn find_field_mentions(stars: u8, field: &str) -> Vec<TopicMention> {
     let rules = &*RULE_SET;
+    let has_low_stars = stars <= MAX_LOW_STARS;
     let tokens = tokenize_text(field, &rules.lexicon);
     let mut matches = rules.phrases.find_matches(&tokens.words);
     matches.retain(|found| {
-        (found.value.is_clear || stars <= MAX_LOW_STARS)
+        (found.value.is_clear || has_low_stars)
             && get_byte_range(&tokens, found).len() <= MAX_MATCH_BYTES
     });
     if matches.is_empty() {
         return Vec::new();
     }
-    let suppressions = rules.context.find_suppressions(&tokens.words);
-    matches.retain(|found| !suppressions.contains(found.value.topic, found.start));
+    let suppressions = rules
+        .context
+        .find_suppressions(&tokens.words, has_low_stars);
+    matches.retain(|found| !suppressions.contains(found.value.topic, found.start..found.end));
 
     // Per topic, keep the first clear match, or else the first weak one, at its longest.
     matches.sort_by_key(|found| {

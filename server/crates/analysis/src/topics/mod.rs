@@ -7,10 +7,13 @@ mod excerpt;
 mod lexicon;
 mod mentions;
 mod pattern;
+mod pattern_index;
 mod pattern_parser;
 mod red_flags;
 mod rule_files;
 mod rule_set;
+#[cfg(test)]
+mod rule_tests;
 mod tokenizer;
 mod topic;
 

@@ -23,16 +23,16 @@ pub enum Pattern {
     },
     /// Consumes nothing; requires the start of the text or a previous word of the set.
     After(WordSet),
-    /// Consumes nothing; requires a next word of the set.
-    Before(WordSet),
+    /// Consumes nothing; requires that the pattern matches here.
+    Before(Box<Pattern>),
     /// Consumes nothing; requires that the pattern does not match here.
-    Not(Box<Pattern>),
+    NotBefore(Box<Pattern>),
 }
 
 impl Pattern {
     /// Returns the exclusive end index of each match that begins at `start`, in ascending order.
     pub fn find_ends(&self, words: &[WordId], start: usize) -> impl Iterator<Item = usize> {
-        iterate_offsets(self.advance_offsets(words, start, 1)).map(move |offset| start + offset)
+        iterate_bits(self.advance_offsets(words, start, 1)).map(move |offset| start + offset)
     }
 
     /// Appends the words that can begin a match, and returns whether the pattern can match
@@ -57,21 +57,46 @@ impl Pattern {
                 item.collect_first_words(first_words);
                 true
             }
-            Self::Gap { .. } | Self::After(_) | Self::Before(_) | Self::Not(_) => true,
+            Self::Gap { .. } | Self::After(_) | Self::Before(_) | Self::NotBefore(_) => true,
+        }
+    }
+
+    /// Returns sets of words such that every match contains a word of each set, in pattern order.
+    pub fn list_required_sets(&self) -> Vec<Vec<WordId>> {
+        match self {
+            Self::Word(set) => vec![set.iter().collect()],
+            Self::Sequence(items) => items.iter().flat_map(Self::list_required_sets).collect(),
+            Self::Choice(options) => {
+                let last_sets: Option<Vec<_>> = options
+                    .iter()
+                    .map(|option| option.list_required_sets().pop())
+                    .collect();
+                last_sets.map(|sets| sets.concat()).into_iter().collect()
+            }
+            _ => Vec::new(),
+        }
+    }
+
+    pub fn into_alternatives(self) -> Vec<Self> {
+        match self {
+            Self::Choice(options) => options
+                .into_iter()
+                .flat_map(Self::into_alternatives)
+                .collect(),
+            pattern => vec![pattern],
         }
     }
 
     /// Returns the offsets at which the pattern can end when it begins at any of `offsets`.
     fn advance_offsets(&self, words: &[WordId], start: usize, offsets: OffsetBits) -> OffsetBits {
-        let select_by_next_word = |offsets, set: &WordSet| {
-            filter_offsets(offsets, |offset| {
-                words
-                    .get(start + offset)
-                    .is_some_and(|&word| set.contains(word))
-            })
-        };
         match self {
-            Self::Word(set) => select_by_next_word(offsets, set) << 1,
+            Self::Word(set) => {
+                filter_offsets(offsets, |offset| {
+                    words
+                        .get(start + offset)
+                        .is_some_and(|&word| set.contains(word))
+                }) << 1
+            }
             Self::Sequence(items) => items
                 .iter()
                 .try_fold(offsets, |offsets, item| {
@@ -103,78 +128,29 @@ impl Pattern {
                     .last()
                     .is_none_or(|&word| set.contains(word))
             }),
-            Self::Before(set) => select_by_next_word(offsets, set),
-            Self::Not(item) => filter_offsets(offsets, |offset| {
+            Self::Before(item) => filter_offsets(offsets, |offset| {
+                item.advance_offsets(words, start, 1 << offset) != 0
+            }),
+            Self::NotBefore(item) => filter_offsets(offsets, |offset| {
                 item.advance_offsets(words, start, 1 << offset) == 0
             }),
         }
     }
 }
 
-fn iterate_offsets(mut offsets: OffsetBits) -> impl Iterator<Item = usize> {
+/// Yields the indexes of the set bits, in ascending order.
+pub fn iterate_bits(mut bits: u64) -> impl Iterator<Item = usize> {
     iter::from_fn(move || {
-        (offsets != 0).then(|| {
-            let offset = offsets.trailing_zeros() as usize;
-            offsets &= offsets - 1;
-            offset
+        (bits != 0).then(|| {
+            let index = bits.trailing_zeros() as usize;
+            bits &= bits - 1;
+            index
         })
     })
 }
 
 fn filter_offsets(offsets: OffsetBits, predicate: impl Fn(usize) -> bool) -> OffsetBits {
-    iterate_offsets(offsets)
+    iterate_bits(offsets)
         .filter(|&offset| predicate(offset))
         .fold(0, |selected, offset| selected | 1 << offset)
-}
-
-/// Patterns with a value each, indexed by the words that can begin them.
-pub struct PatternIndex<T> {
-    entries: Vec<(Pattern, T)>,
-    entry_indexes_by_first_word: Vec<Vec<usize>>,
-}
-
-/// A match of the tokens `start..end`.
-pub struct PatternMatch<'a, T> {
-    pub value: &'a T,
-    pub start: usize,
-    pub end: usize,
-}
-
-impl<T> PatternIndex<T> {
-    pub fn new(entries: Vec<(Pattern, T)>) -> Self {
-        let mut entry_indexes_by_first_word: Vec<Vec<usize>> = Vec::new();
-        for (entry_index, (pattern, _)) in entries.iter().enumerate() {
-            let mut first_words = Vec::new();
-            pattern.collect_first_words(&mut first_words);
-            for word in WordSet::from_iter(first_words).iter() {
-                if entry_indexes_by_first_word.len() <= word {
-                    entry_indexes_by_first_word.resize_with(word + 1, Vec::new);
-                }
-                entry_indexes_by_first_word[word].push(entry_index);
-            }
-        }
-        Self {
-            entries,
-            entry_indexes_by_first_word,
-        }
-    }
-
-    /// Returns every match of every pattern, including overlapping ones, ordered by start.
-    pub fn find_matches(&self, words: &[WordId]) -> Vec<PatternMatch<'_, T>> {
-        let mut matches = Vec::new();
-        for (start, &word) in words.iter().enumerate() {
-            for &entry_index in self
-                .entry_indexes_by_first_word
-                .get(word)
-                .into_iter()
-                .flatten()
-            {
-                let (pattern, value) = &self.entries[entry_index];
-                for end in pattern.find_ends(words, start) {
-                    matches.push(PatternMatch { value, start, end });
-                }
-            }
-        }
-        matches
-    }
 }

@@ -6,7 +6,7 @@ use super::lexicon::{Lexicon, WordSet};
 use super::pattern::Pattern;
 use super::tokenizer::SENTENCE_END;
 
-const OPERATORS: [char; 5] = ['(', ')', '|', '?', '!'];
+const OPERATORS: [char; 6] = ['(', ')', '|', '?', '!', '&'];
 
 /// The vocabulary piece with the words that `^` and `$` test for.
 pub const CLAUSE_BOUNDARY: &str = "<clause-boundary>";
@@ -80,7 +80,10 @@ impl PatternParser {
 
     fn parse_item(&mut self, rest: &mut &str) -> Result<Pattern, String> {
         if consume_operator(rest, '!') {
-            return Ok(Pattern::Not(Box::new(self.parse_item(rest)?)));
+            return Ok(Pattern::NotBefore(Box::new(self.parse_item(rest)?)));
+        }
+        if consume_operator(rest, '&') {
+            return Ok(Pattern::Before(Box::new(self.parse_item(rest)?)));
         }
         let item = if consume_operator(rest, '(') {
             let group = self.parse_choice(rest)?;
@@ -106,7 +109,7 @@ impl PatternParser {
         match term.chars().next() {
             None => Err("expected a word".to_owned()),
             Some('^') => Ok(Pattern::After(self.get_word_set(CLAUSE_BOUNDARY)?)),
-            Some('$') => Ok(Pattern::Before(self.get_word_set(CLAUSE_BOUNDARY)?)),
+            Some('$') => Ok(Pattern::Before(Box::new(self.parse_term(CLAUSE_BOUNDARY)?))),
             Some('~') => parse_gap(term, self.get_word_set(GAP_STOP)?),
             Some('*') => parse_gap(term, self.intern_words(vec![SENTENCE_END.to_owned()])),
             Some('<') => {

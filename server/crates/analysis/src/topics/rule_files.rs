@@ -26,10 +26,25 @@ macro_rules! embed_rule_file {
     };
 }
 
+/// Every topic except `ReviewIncentive`, whose offers are conditional by nature.
+const EXPERIENCE_TOPICS: &[Topic] = &[
+    Safety,
+    Counterfeit,
+    StoppedWorking,
+    ArrivedDamaged,
+    MissingParts,
+    UsedItem,
+    NotAsDescribed,
+    PoorDurability,
+    Battery,
+    SupportWarranty,
+];
+
 /// In load order: a vocabulary piece must be defined before its first use.
 pub const RULE_FILES: &[RuleFile] = &[
     embed_rule_file!("vocabulary.rules", &[]),
-    embed_rule_file!("safety.rules", &[Safety]),
+    embed_rule_file!("safety_fire.rules", &[Safety]),
+    embed_rule_file!("safety_health.rules", &[Safety]),
     embed_rule_file!("counterfeit.rules", &[Counterfeit]),
     embed_rule_file!("stopped_working.rules", &[StoppedWorking]),
     embed_rule_file!("arrived_damaged.rules", &[ArrivedDamaged]),
@@ -41,6 +56,14 @@ pub const RULE_FILES: &[RuleFile] = &[
     embed_rule_file!("support_warranty.rules", &[SupportWarranty]),
     embed_rule_file!("review_incentive.rules", &[ReviewIncentive]),
     embed_rule_file!("context/negation.rules", &Topic::ALL),
+    embed_rule_file!("context/hearsay.rules", &Topic::ALL),
+    embed_rule_file!("context/hypothetical.rules", EXPERIENCE_TOPICS),
+    embed_rule_file!("context/other_product.rules", EXPERIENCE_TOPICS),
+    embed_rule_file!("context/fiction.rules", &[Safety, StoppedWorking, Battery]),
+    embed_rule_file!(
+        "context/wear.rules",
+        &[StoppedWorking, PoorDurability, Battery]
+    ),
 ];
 
 impl RuleFile {

@@ -2,13 +2,14 @@
 
 use std::sync::LazyLock;
 
-use super::context::{ContextRules, Cue, Scope};
+use super::context::{ContextRules, Cue};
 use super::lexicon::Lexicon;
-use super::pattern::{Pattern, PatternIndex};
+use super::pattern::Pattern;
+use super::pattern_index::PatternIndex;
 use super::pattern_parser::{CLAUSE_BOUNDARY, PatternParser};
 use super::rule_files::{Entry, RULE_FILES};
 use super::tokenizer::SENTENCE_END;
-use super::topic::{Topic, TopicSet};
+use super::topic::Topic;
 
 pub static RULE_SET: LazyLock<RuleSet> = LazyLock::new(|| {
     compile_rule_set().unwrap_or_else(|error| panic!("invalid red-flag rule: {error}"))
@@ -21,6 +22,7 @@ pub struct RuleSet {
 }
 
 /// A way of reporting a topic.
+#[derive(Clone, Copy)]
 pub struct Phrase {
     pub topic: Topic,
     /// Whether the phrase counts at any rating. Otherwise it is weak and needs low stars.
@@ -51,10 +53,7 @@ impl RuleCompiler {
                     .push((self.parser.parse_pattern(&entry.value)?, phrase));
             }
             key => {
-                let cue = Cue {
-                    scope: key.parse::<Scope>()?,
-                    topics: TopicSet::new(topics),
-                };
+                let cue = Cue::parse(key, topics)?;
                 self.cues
                     .push((self.parser.parse_pattern(&entry.value)?, cue));
             }
@@ -77,15 +76,16 @@ fn compile_rule_set() -> Result<RuleSet, String> {
         phrases,
         cues,
     } = compiler;
+    let sentence_end = parser.lexicon.get_id(SENTENCE_END);
     let context = ContextRules {
-        cues: PatternIndex::new(cues),
+        cues: PatternIndex::new(cues, sentence_end),
         clause_boundary: parser.get_word_set(CLAUSE_BOUNDARY)?,
         subject_change: parser.parse_pattern("<subject-change>")?,
-        sentence_end: parser.lexicon.get_id(SENTENCE_END),
+        sentence_end,
     };
     Ok(RuleSet {
         lexicon: parser.lexicon,
-        phrases: PatternIndex::new(phrases),
+        phrases: PatternIndex::new(phrases, sentence_end),
         context,
     })
 }

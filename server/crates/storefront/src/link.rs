@@ -24,11 +24,12 @@ const SUBDOMAINS: [&str; 3] = ["www.", "smile.", "m."];
 const US_ALIAS_DOMAIN: &str = "amzn.com";
 
 /// Whitespace, invisible formatting characters, and punctuation that surrounds a URL in prose.
+/// JavaScript's `\s` includes U+FEFF and excludes U+0085.
 static TOKEN_SEPARATOR: LazyLock<Regex> =
-    compile_regex!(r#"[\x00-\x20\xA0\u2000-\u200F\u2028-\u202F\u2060-\u206F\u3000\uFEFF<>"\[\],]"#);
+    compile_regex!(r#"[[\s--\x85]\uFEFF\u200B-\u200F\u202A-\u202E\u2060-\u206F<>"\[\],]"#);
 /// Captures host, path and query. User information and other ports do not match.
 static URL: LazyLock<Regex> = compile_regex!(
-    r"^[^A-Za-z0-9]*(?i-u:(?:https?://)?([a-z0-9.-]+\.[a-z]+)(?::443|:80)?)(/[^?#]*)(\?[^#]*)?"
+    r"^[^A-Za-z0-9]*(?i-u:(?:https?://)?([a-z0-9][a-z0-9.-]*\.[a-z]+)(?::443|:80)?)(/[^?#]*)(\?[^#]*)?"
 );
 static SCHEME_SUFFIX: LazyLock<Regex> = compile_regex!(r"(?i-u)https?$");
 static SHORT_LINK_PATH: LazyLock<Regex> =

@@ -2,6 +2,8 @@ use std::io;
 
 use thiserror::Error;
 
+use crate::text::MAX_ROW_BYTES;
+
 const MAX_QUOTED_CHARACTERS: usize = 40;
 
 /// An invalid row. The rows after it are still readable.
@@ -20,6 +22,10 @@ pub enum ReadError {
     Row(#[from] RowError),
     #[error("the gzip file is truncated after line {line_count}; download or compress it again")]
     TruncatedGzip { line_count: u64 },
+    #[error(
+        "the row after line {line_count} is longer than {MAX_ROW_BYTES} bytes; check for an unclosed quote"
+    )]
+    RecordTooLong { line_count: u64 },
     #[error("the file is unreadable after line {line_count}")]
     Io { line_count: u64, source: io::Error },
 }

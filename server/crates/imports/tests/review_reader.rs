@@ -2,7 +2,7 @@ use std::io::{Cursor, Write};
 
 use chrono::NaiveDate;
 use flate2::{Compression, write::GzEncoder};
-use imports::{MAX_REVIEW_LINE_BYTES, ReadError, ReviewReader, ReviewRow};
+use imports::{MAX_ROW_BYTES, ReadError, ReviewReader, ReviewRow};
 use proptest::prelude::*;
 use proptest::test_runner::RngSeed;
 use serde_json::{Value, json};
@@ -171,7 +171,7 @@ fn names_the_cause_of_a_malformed_line() {
 #[test]
 fn rejects_only_the_line_that_exceeds_the_limit() {
     let line = build_line(json!({}));
-    let padding = " ".repeat(MAX_REVIEW_LINE_BYTES - line.trim_end().len());
+    let padding = " ".repeat(MAX_ROW_BYTES - line.trim_end().len());
 
     let rows = read_rows(format!(
         "{padding}{line} {padding}{line}{padding}{padding}{line}{line}"

@@ -2,13 +2,13 @@ use std::sync::LazyLock;
 
 use regex::Regex;
 
-static LINE_BREAK: LazyLock<Regex> =
-    LazyLock::new(|| Regex::new(r"<(?i-u:br) ?/?>|\r\n").expect("the pattern is valid"));
+use crate::text::compile_regex;
+
+static LINE_BREAK: LazyLock<Regex> = LazyLock::new(|| compile_regex(r"<(?i-u:br) ?/?>|\r\n"));
 
 /// `[[ASIN:<id> <link text>]]` is a product link and `[[VIDEOID:<hash>]]` an embedded video.
 static EMBED: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r"\[\[(?:ASIN:[0-9A-Za-z]{10} ?(.*?\]*)|VIDEOID:[0-9A-Za-z]*)\]\]")
-        .expect("the pattern is valid")
+    compile_regex(r"\[\[(?:ASIN:[0-9A-Za-z]{10} ?(.*?\]*)|VIDEOID:[0-9A-Za-z]*)\]\]")
 });
 
 /// Converts the data set's markup to the text that the product page shows.

@@ -8,11 +8,8 @@ use std::io::{self, BufRead, BufReader, ErrorKind, Read};
 use flate2::bufread::MultiGzDecoder;
 
 use crate::error::{ReadError, RowError};
-use crate::text::decode_text;
+use crate::text::{MAX_ROW_BYTES, decode_text};
 pub use row::ReviewRow;
-
-/// The longest accepted line, without its line feed. A longer one is a row error.
-pub const MAX_REVIEW_LINE_BYTES: usize = 256 * 1024;
 
 const BUFFER_BYTES: usize = 64 * 1024;
 const GZIP_MAGIC_NUMBER: [u8; 2] = [0x1f, 0x8b];
@@ -46,7 +43,7 @@ impl ReviewReader {
     /// Returns false at the end of the file.
     fn read_line(&mut self) -> io::Result<bool> {
         self.line.clear();
-        let mut bounded_source = (&mut self.source).take(MAX_REVIEW_LINE_BYTES as u64 + 1);
+        let mut bounded_source = (&mut self.source).take(MAX_ROW_BYTES as u64 + 1);
         if bounded_source.read_until(b'\n', &mut self.line)? == 0 {
             return Ok(false);
         }
@@ -63,9 +60,9 @@ impl ReviewReader {
             .map_err(|error| self.record_failure(error))?
         {
             let line_number = self.line_count;
-            let row = if self.line.len() > MAX_REVIEW_LINE_BYTES {
+            let row = if self.line.len() > MAX_ROW_BYTES {
                 Err(format!(
-                    "the line is longer than {MAX_REVIEW_LINE_BYTES} bytes; expected one review per line"
+                    "the line is longer than {MAX_ROW_BYTES} bytes; expected one review per line"
                 ))
             } else if self.line.trim_ascii().is_empty() {
                 continue;

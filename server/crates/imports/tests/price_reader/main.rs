@@ -1,0 +1,5 @@
+mod amounts;
+mod dates;
+mod layout;
+mod properties;
+mod support;

@@ -8,7 +8,8 @@ CREATE TABLE products (
     product_id              text COLLATE "C" NOT NULL,
     title                   text NOT NULL,
     image_source_url        text,
-    image_file_name         text COLLATE "C",
+    -- Derived from image_source_url; names the image in our URLs and in the cache.
+    image_id                uuid,
     offer_status            offer_status NOT NULL,
     current_price           numeric CHECK (current_price > 0),
     list_price              numeric,
@@ -28,10 +29,10 @@ CREATE TABLE products (
 
     PRIMARY KEY (marketplace, product_id),
     CHECK ((current_price IS NOT NULL) = (offer_status IN ('new', 'used'))),
-    CHECK ((image_source_url IS NULL) = (image_file_name IS NULL))
+    CHECK ((image_source_url IS NULL) = (image_id IS NULL))
 );
 
-CREATE INDEX products_by_image ON products (image_file_name);
+CREATE INDEX products_by_image ON products (image_id);
 CREATE INDEX products_by_check_order ON products (marketplace, is_watched DESC, next_check_at)
     WHERE next_check_at IS NOT NULL;
 
@@ -55,8 +56,8 @@ CREATE TABLE reviews (
     storefront_id     text COLLATE "C",
     -- Hashed; NULL when the source names no reviewer.
     reviewer_id       text COLLATE "C",
-    -- A hash of the date, the stars and the normalized text.
-    fingerprint       bigint NOT NULL,
+    -- A hash of the normalized text.
+    text_fingerprint  bigint NOT NULL,
     stars             smallint NOT NULL CHECK (stars BETWEEN 1 AND 5),
     date              date NOT NULL,
     title             text NOT NULL,
@@ -66,14 +67,14 @@ CREATE TABLE reviews (
     is_superseded     boolean NOT NULL DEFAULT false
 );
 
-CREATE INDEX reviews_by_fingerprint ON reviews (marketplace, product_id, fingerprint);
+CREATE INDEX reviews_by_content ON reviews (marketplace, product_id, date, text_fingerprint);
 CREATE INDEX reviews_by_storefront_id ON reviews (marketplace, product_id, storefront_id)
     WHERE storefront_id IS NOT NULL;
 CREATE INDEX reviews_by_reviewer ON reviews (reviewer_id) WHERE reviewer_id IS NOT NULL;
 
 -- The request rate and the pause after blocks, shared by all instances. A scope is a marketplace
--- code or the short-link hosts.
-CREATE TABLE storefront_throttles (
+-- code or the short-link hosts. Unlogged, because each store request writes here.
+CREATE UNLOGGED TABLE storefront_throttles (
     scope                   text PRIMARY KEY,
     next_request_at         timestamptz NOT NULL,
     consecutive_block_count integer NOT NULL DEFAULT 0,

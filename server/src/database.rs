@@ -11,6 +11,12 @@ const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(2);
 /// A connection in constant use skips the ping, which would double its round trips.
 const IDLE_TIME_BEFORE_PING: Duration = Duration::from_secs(1);
 
+/// The first key of a two-key advisory lock, which keeps the uses apart.
+pub enum AdvisoryLock {
+    AnalysisCreation = 1,
+    ReviewStorage = 2,
+}
+
 /// Applies the migrations and opens the pool.
 pub async fn connect_database(config: &DatabaseConfig) -> anyhow::Result<PgPool> {
     let options: PgConnectOptions = config
@@ -66,4 +72,9 @@ pub fn is_database_unavailable(error: &sqlx::Error) -> bool {
         }),
         _ => false,
     }
+}
+
+/// Converts the seconds until a time in the database; a time in the past gives zero.
+pub fn convert_seconds(seconds: f64) -> Duration {
+    Duration::from_secs_f64(seconds.max(0.0))
 }

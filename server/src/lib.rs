@@ -4,6 +4,7 @@
 pub mod cli;
 pub mod config;
 pub mod database;
+pub mod jobs;
 pub mod routes;
 pub mod services;
 pub mod state;

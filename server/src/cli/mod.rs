@@ -1,7 +1,11 @@
 //! The `fairstar` command line: one module per subcommand.
 
+mod check_prices;
+mod parse_page;
 mod print_openapi;
 mod serve;
+
+use std::io::Write;
 
 use clap::{Parser, Subcommand};
 
@@ -18,6 +22,10 @@ enum Command {
     Serve(serve::Arguments),
     /// Print the OpenAPI document.
     PrintOpenapi,
+    /// Print what the parser reads from a saved product page.
+    ParsePage(parse_page::Arguments),
+    /// Check the price of every watched product now, then exit.
+    CheckPrices(check_prices::Arguments),
 }
 
 impl Cli {
@@ -25,14 +33,14 @@ impl Cli {
         match self.command {
             Command::Serve(arguments) => serve::run(arguments).await,
             Command::PrintOpenapi => print_openapi::run(),
+            Command::ParsePage(arguments) => parse_page::run(arguments),
+            Command::CheckPrices(arguments) => check_prices::run(arguments).await,
         }
     }
 }
 
 /// Writes `value` to standard output as indented JSON.
 fn print_json(value: &impl serde::Serialize) -> anyhow::Result<()> {
-    use std::io::Write;
-
     let json = serde_json::to_string_pretty(value)?;
     Ok(writeln!(std::io::stdout(), "{json}")?)
 }

@@ -4,8 +4,9 @@ use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
 
-use crate::config::{DatabaseConfig, ServerConfig};
+use crate::config::{DatabaseConfig, ServerConfig, StorefrontConfig};
 use crate::database::connect_database;
+use crate::jobs::run_jobs;
 use crate::routes::serve_api;
 use crate::state::AppState;
 
@@ -15,6 +16,8 @@ pub struct Arguments {
     database: DatabaseConfig,
     #[command(flatten)]
     server: ServerConfig,
+    #[command(flatten)]
+    storefront: StorefrontConfig,
 }
 
 pub async fn run(arguments: Arguments) -> anyhow::Result<()> {
@@ -23,11 +26,12 @@ pub async fn run(arguments: Arguments) -> anyhow::Result<()> {
     let listener = TcpListener::bind(address)
         .await
         .with_context(|| format!("cannot listen on LISTEN_ADDRESS {address}"))?;
-    let state = AppState::new(arguments.server, pool);
+    let state = AppState::new(arguments.server, &arguments.storefront, pool)?;
     cancel_on_signal(state.shutdown.clone())?;
 
     tracing::info!(address = %listener.local_addr()?, "listening");
-    serve_api(listener, state).await
+    tokio::try_join!(serve_api(listener, state.clone()), run_jobs(state))?;
+    Ok(())
 }
 
 fn cancel_on_signal(shutdown: CancellationToken) -> std::io::Result<()> {

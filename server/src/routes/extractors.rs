@@ -11,9 +11,11 @@ use axum::extract::{FromRequest, FromRequestParts, Request};
 use axum::http::StatusCode;
 use axum::http::request::Parts;
 use axum::response::{IntoResponse, Response};
-use serde::Serialize;
 use serde::de::DeserializeOwned;
+use serde::{Deserialize, Serialize};
+use storefront::{Marketplace, ProductKey};
 use tokio::time::timeout;
+use utoipa::IntoParams;
 use uuid::Uuid;
 
 use super::middleware::MAX_BODY_BYTES;
@@ -44,6 +46,14 @@ impl<T: Serialize> IntoResponse for Json<T> {
         axum::Json(self.0).into_response()
     }
 }
+
+#[derive(FromRequestParts)]
+#[from_request(via(axum::extract::Path), rejection(ApiError))]
+pub struct Path<T>(pub T);
+
+#[derive(FromRequestParts)]
+#[from_request(via(axum::extract::Query), rejection(ApiError))]
+pub struct Query<T>(pub T);
 
 impl From<JsonRejection> for ApiError {
     fn from(rejection: JsonRejection) -> Self {
@@ -81,5 +91,26 @@ impl FromRequestParts<SharedState> for DeviceId {
             .ok_or(ApiError::UnknownDevice)?;
         authenticate_device(&state.pool, device_id).await?;
         Ok(device_id)
+    }
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct MarketplaceQuery {
+    /// Default: `US`.
+    marketplace: Option<Marketplace>,
+}
+
+/// Combines the product ID in the path with `MarketplaceQuery`.
+pub struct ProductPath(pub ProductKey);
+
+impl FromRequestParts<SharedState> for ProductPath {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &SharedState) -> ApiResult<Self> {
+        let Path(id) = Path::from_request_parts(parts, state).await?;
+        let Query(query) = Query::<MarketplaceQuery>::from_request_parts(parts, state).await?;
+        let marketplace = query.marketplace.unwrap_or(Marketplace::Us);
+        Ok(Self(ProductKey { marketplace, id }))
     }
 }

@@ -1,13 +1,19 @@
 //! The HTTP API: thin handlers over `services`, one module per resource.
 
+mod alerts;
+mod analyses;
 mod client_address;
 mod devices;
 mod events;
 mod extractors;
 mod health;
+mod images;
 mod middleware;
+mod notifications;
 mod openapi;
 mod problem;
+mod products;
+mod websocket;
 
 use std::net::SocketAddr;
 
@@ -30,6 +36,17 @@ fn build_documented_router() -> OpenApiRouter<SharedState> {
         .routes(routes!(devices::register_device))
         .routes(routes!(devices::update_device, devices::delete_device))
         .routes(routes!(events::record_event))
+        .routes(routes!(analyses::request_analysis))
+        .routes(routes!(analyses::get_analysis))
+        .routes(routes!(products::get_latest_analysis))
+        .routes(routes!(products::list_reviews))
+        .routes(routes!(products::list_prices))
+        .routes(routes!(alerts::list_alerts))
+        .routes(routes!(alerts::save_alert, alerts::delete_alert))
+        .routes(routes!(notifications::list_notifications))
+        .routes(routes!(notifications::acknowledge_notification))
+        .routes(routes!(websocket::open_socket))
+        .routes(routes!(images::get_image))
 }
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {

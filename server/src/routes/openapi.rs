@@ -8,11 +8,14 @@ use utoipa::{Modify, OpenApi, ToSchema};
 
 use super::extractors::DEVICE_ID_HEADER;
 use super::problem::{PROBLEM_CONTENT_TYPE, Problem};
+use super::websocket::{ClientFrame, ServerFrame};
+use crate::services::prices::PriceRange;
+use crate::services::reviews::ReviewSort;
 
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Fairstar API", description = "Review trust reports, price history and alerts."),
-    components(schemas(Problem)),
+    components(schemas(Problem, ClientFrame, ServerFrame, PriceRange, ReviewSort)),
     security(("deviceId" = [])),
     modifiers(&BaseDocument),
 )]

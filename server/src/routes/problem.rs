@@ -1,7 +1,5 @@
 //! Errors as `application/problem+json` (RFC 9457).
 
-use std::error::Error;
-
 use axum::http::StatusCode;
 use axum::http::header::{CONTENT_TYPE, RETRY_AFTER};
 use axum::response::{IntoResponse, Response};
@@ -71,10 +69,7 @@ fn classify_error(error: &ApiError) -> (StatusCode, ProblemCode) {
 
 impl IntoResponse for ApiError {
     fn into_response(self) -> Response {
-        // Display only: the Debug form of a database error includes the values of the failed row.
-        if let Some(cause) = self.source() {
-            tracing::error!(%cause, "{self}");
-        }
+        self.log_cause();
         let retry_after = match self {
             Self::RefreshCooldownActive {
                 retry_after_seconds,

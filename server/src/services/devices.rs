@@ -3,11 +3,13 @@ use std::net::IpAddr;
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use serde_with::rust::double_option;
-use sqlx::PgPool;
+use sqlx::{PgPool, PgTransaction};
 use utoipa::ToSchema;
 use uuid::{Uuid, Version};
 
 use super::error::{ApiError, ApiResult};
+use super::live_updates::announce_alert_changes;
+use super::price_schedule::expedite_met_targets;
 use super::rate_limits::{Counter, count_request, delete_counter};
 
 const MAX_PUSH_TOKEN_LENGTH: usize = 512;
@@ -107,6 +109,7 @@ pub async fn delete_device(pool: &PgPool, device_id: DeviceId) -> sqlx::Result<(
         .execute(&mut *transaction)
         .await?;
     delete_counter(&mut *transaction, Counter::Checks(device_id)).await?;
+    announce_alert_changes(&mut *transaction, &[device_id.0]).await?;
     transaction.commit().await
 }
 
@@ -145,11 +148,11 @@ fn validate_settings(settings: &DeviceSettings) -> ApiResult<()> {
 }
 
 async fn apply_settings(
-    transaction: &mut sqlx::PgTransaction<'_>,
+    transaction: &mut PgTransaction<'_>,
     device_id: DeviceId,
     settings: DeviceSettings,
 ) -> ApiResult<Device> {
-    let sets_push_token = settings.push_token.is_some();
+    let had_push_token = lock_device(transaction, device_id).await?;
     let device = sqlx::query_as!(
         Device,
         r#"UPDATE devices SET
@@ -159,12 +162,33 @@ async fn apply_settings(
            RETURNING platform AS "platform: Platform", push_token IS NOT NULL AS "has_push_token!",
                analytics_opt_out, created_at"#,
         device_id.0,
-        sets_push_token,
+        settings.push_token.is_some(),
         settings.push_token.flatten(),
         settings.analytics_opt_out,
     )
+    .fetch_one(&mut **transaction)
+    .await?;
+    // An alert is watching or paused according to the token, so no alert row needs an update.
+    if device.has_push_token != had_push_token {
+        announce_alert_changes(&mut **transaction, &[device_id.0]).await?;
+        if device.has_push_token {
+            expedite_met_targets(&mut **transaction, device_id).await?;
+        }
+    }
+    Ok(device)
+}
+
+/// Serializes the device's changes until the transaction ends. Returns whether it has a push token.
+pub async fn lock_device(
+    transaction: &mut PgTransaction<'_>,
+    device_id: DeviceId,
+) -> ApiResult<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT push_token IS NOT NULL AS "has_push_token!" FROM devices WHERE id = $1
+           FOR NO KEY UPDATE"#,
+        device_id.0,
+    )
     .fetch_optional(&mut **transaction)
     .await?
-    .ok_or(ApiError::UnknownDevice)?;
-    Ok(device)
+    .ok_or(ApiError::UnknownDevice)
 }

@@ -41,6 +41,16 @@ pub enum ApiError {
     Internal(#[from] anyhow::Error),
 }
 
+impl ApiError {
+    /// Logs the cause of a server-side failure. Client errors can quote input and are not logged.
+    pub fn log_cause(&self) {
+        if let Self::DatabaseUnavailable(cause) | Self::Internal(cause) = self {
+            // Not the Debug form, which for a database error includes the failed row's values.
+            tracing::error!("{self}: {cause:#}");
+        }
+    }
+}
+
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
         if is_database_unavailable(&error) {

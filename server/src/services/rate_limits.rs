@@ -57,6 +57,13 @@ pub async fn count_request(
     Ok(())
 }
 
+pub async fn delete_expired_counters(executor: impl PgExecutor<'_>) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM rate_limit_counters WHERE window_end <= now()")
+        .execute(executor)
+        .await?;
+    Ok(())
+}
+
 pub async fn delete_counter(executor: impl PgExecutor<'_>, counter: Counter) -> sqlx::Result<()> {
     sqlx::query!(
         "DELETE FROM rate_limit_counters WHERE subject = $1",

@@ -4,4 +4,5 @@ mod devices;
 mod events;
 mod openapi;
 mod problems;
+mod reports;
 mod support;

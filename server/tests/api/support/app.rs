@@ -1,22 +1,50 @@
-use clap::Parser;
-use fairstar::config::ServerConfig;
-use fairstar::routes::serve_api;
-use fairstar::state::{AppState, SharedState};
-use serde_json::json;
-use sqlx::{AssertSqlSafe, PgPool};
-use tokio::net::TcpListener;
+use std::time::Duration;
 
-use super::ApiClient;
+use clap::Parser;
+use fairstar::config::{ServerConfig, StorefrontConfig};
+use fairstar::jobs::analysis_worker::process_claim;
+use fairstar::jobs::price_checks::{CheckCounts, check_due_products, check_watched_products};
+use fairstar::routes::serve_api;
+use fairstar::services::analyses::claim_analysis;
+use fairstar::services::reviews::{NewReview, store_reviews};
+use fairstar::state::{AppState, SharedState};
+use serde_json::{Value, json};
+use sqlx::{AssertSqlSafe, PgPool};
+use storefront::Marketplace;
+use tempfile::TempDir;
+use tokio::net::TcpListener;
+use tokio::time::{sleep, timeout};
+
+use super::store::MockStore;
+use super::{ApiClient, TestPage};
+
+pub const WAIT_TIMEOUT: Duration = Duration::from_secs(20);
+
+/// Polls `is_done`, for the few tests that run a job's loop rather than its steps.
+pub async fn wait_until(is_done: impl AsyncFn() -> bool) {
+    let poll = async {
+        while !is_done().await {
+            sleep(Duration::from_millis(10)).await;
+        }
+    };
+    let result = timeout(WAIT_TIMEOUT, poll).await;
+    result.expect("the condition was not met");
+}
 
 #[derive(Parser)]
+#[command(args_override_self = true)]
 struct TestConfig {
     #[command(flatten)]
     server: ServerConfig,
+    #[command(flatten)]
+    storefront: StorefrontConfig,
 }
 
-/// The API on a free loopback port.
+/// The API on a free loopback port, with a mock store. No job runs unless a test runs it.
 pub struct TestApp {
     pub state: SharedState,
+    pub store: MockStore,
+    pub image_directory: TempDir,
     base_url: String,
 }
 
@@ -26,12 +54,34 @@ impl TestApp {
     }
 
     pub async fn start_with_flags(pool: PgPool, flags: &[&str]) -> Self {
-        let config = TestConfig::parse_from(["fairstar"].iter().chain(flags));
-        let state = AppState::new(config.server, pool);
+        let store = MockStore::start().await;
+        let image_directory = TempDir::new().unwrap();
+        let base_flags = [
+            "fairstar",
+            "--storefront-requests-per-second=100000",
+            "--storefront-gateway-url",
+            &store.get_url(),
+            "--image-cache-directory",
+            image_directory.path().to_str().unwrap(),
+        ];
+        let config = TestConfig::parse_from(base_flags.iter().chain(flags));
+        let state = AppState::new(config.server, &config.storefront, pool).unwrap();
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let base_url = format!("http://{}", listener.local_addr().unwrap());
         tokio::spawn(serve_api(listener, state.clone()));
-        Self { state, base_url }
+        Self {
+            state,
+            store,
+            image_directory,
+            base_url,
+        }
+    }
+
+    /// Starts the API and registers one device.
+    pub async fn start_with_device(pool: PgPool) -> (Self, ApiClient) {
+        let app = Self::start(pool).await;
+        let device = app.register_device().await;
+        (app, device)
     }
 
     pub fn create_unregistered_client(&self) -> ApiClient {
@@ -46,12 +96,85 @@ impl TestApp {
         client
     }
 
-    pub async fn execute_sql(&self, sql: &'static str) {
-        sqlx::raw_sql(sql).execute(&self.state.pool).await.unwrap();
+    pub async fn run_pending_analyses(&self) {
+        while let Some(claim) = claim_analysis(&self.state.pool).await.unwrap() {
+            process_claim(&self.state, &claim).await;
+        }
     }
 
-    pub async fn count_rows(&self, table: &'static str) -> i64 {
-        sqlx::query_scalar(AssertSqlSafe(format!("SELECT count(*) FROM {table}")))
+    /// Requests a new analysis of whatever the store serves, runs it and returns it.
+    pub async fn check_product(&self, device: &ApiClient, product_id: &str) -> Value {
+        self.age_analyses("25 hours").await;
+        let ticket = device.request_check(product_id).await.expect_status(202);
+        self.run_pending_analyses().await;
+        device.get_analysis(&ticket).await
+    }
+
+    pub async fn check_page(&self, device: &ApiClient, page: &TestPage) -> Value {
+        self.store.serve_page(page);
+        self.check_product(device, &page.id).await
+    }
+
+    /// Checks the product at 50.00 and saves an alert with a target of 40.00.
+    pub async fn watch_product(&self, device: &ApiClient, product_id: &str) {
+        let page = TestPage::new(product_id, "50.00");
+        self.check_page(device, &page).await;
+        device.save_alert(product_id, "40").await.expect_status(200);
+    }
+
+    /// Changes the store's price and checks all watched products.
+    pub async fn observe_price(&self, product_id: &str, price: &str) -> CheckCounts {
+        self.store.serve_prices(product_id, &[price]);
+        self.check_watched_products().await
+    }
+
+    pub async fn check_watched_products(&self) -> CheckCounts {
+        let counts = check_watched_products(&self.state.pool, &self.state.storefront);
+        counts.await.unwrap()
+    }
+
+    pub async fn check_due_products(&self) -> CheckCounts {
+        check_due_products(&self.state.pool, &self.state.storefront, Marketplace::Us).await
+    }
+
+    /// Returns the number of new reviews.
+    pub async fn import_reviews(&self, reviews: &[NewReview]) -> usize {
+        let mut transaction = self.state.pool.begin().await.unwrap();
+        let new_count = store_reviews(&mut transaction, reviews).await.unwrap();
+        transaction.commit().await.unwrap();
+        new_count
+    }
+
+    /// Imports `price` for each date from `first_age` to `last_age` days ago.
+    pub async fn import_prices(
+        &self,
+        product_id: &str,
+        price: &str,
+        first_age: u32,
+        last_age: u32,
+    ) {
+        self.execute_sql(&format!(
+            "INSERT INTO price_points (marketplace, product_id, date, price, is_imported)
+             SELECT 'US', '{product_id}', current_date - age, {price}, true
+             FROM generate_series({last_age}, {first_age}) AS age"
+        ))
+        .await;
+    }
+
+    pub async fn age_analyses(&self, interval: &str) {
+        let sql =
+            format!("UPDATE analyses SET completed_at = completed_at - interval '{interval}'");
+        self.execute_sql(&sql).await;
+    }
+
+    pub async fn execute_sql(&self, sql: &str) {
+        let query = sqlx::raw_sql(AssertSqlSafe(sql));
+        query.execute(&self.state.pool).await.unwrap();
+    }
+
+    /// `source` is what follows `FROM`.
+    pub async fn count_rows(&self, source: &str) -> i64 {
+        sqlx::query_scalar(AssertSqlSafe(format!("SELECT count(*) FROM {source}")))
             .fetch_one(&self.state.pool)
             .await
             .unwrap()

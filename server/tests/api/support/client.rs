@@ -1,7 +1,9 @@
 use reqwest::header::HeaderMap;
 use reqwest::{Method, RequestBuilder};
-use serde_json::Value;
+use serde_json::{Value, json};
 use uuid::Uuid;
+
+use super::build_url;
 
 /// Sends requests as one device.
 #[derive(Clone)]
@@ -52,6 +54,45 @@ impl ApiClient {
 
     pub async fn delete(&self, path: &str) -> ApiResponse {
         ApiResponse::receive(self.build_request(Method::DELETE, path)).await
+    }
+
+    pub async fn request_check(&self, product_id: &str) -> ApiResponse {
+        let body = json!({"url": build_url(product_id)});
+        self.post("/analyses", body).await
+    }
+
+    pub async fn request_refresh(&self, product_id: &str) -> ApiResponse {
+        let body = json!({"url": build_url(product_id), "refresh": true});
+        self.post("/analyses", body).await
+    }
+
+    pub async fn get_analysis(&self, ticket: &Value) -> Value {
+        let path = format!("/analyses/{}", ticket["id"].as_str().unwrap());
+        self.get(&path).await.expect_status(200)
+    }
+
+    /// Reads `/products/{product_id}/{resource}`, which must succeed.
+    pub async fn get_product_resource(&self, product_id: &str, resource: &str) -> Value {
+        let path = format!("/products/{product_id}/{resource}");
+        self.get(&path).await.expect_status(200)
+    }
+
+    pub async fn save_alert(&self, product_id: &str, target: impl Into<Value>) -> ApiResponse {
+        let request = self.build_request(Method::PUT, &format!("/alerts/{product_id}"));
+        ApiResponse::receive(request.json(&json!({"targetPrice": target.into()}))).await
+    }
+
+    pub async fn list_alerts(&self) -> Value {
+        self.get("/alerts").await.expect_status(200)
+    }
+
+    pub async fn list_notifications(&self) -> Value {
+        self.get("/notifications").await.expect_status(200)
+    }
+
+    pub async fn set_push_token(&self, token: Option<&str>) {
+        let response = self.patch("/devices/me", json!({"pushToken": token})).await;
+        response.expect_status(200);
     }
 }
 

@@ -1,0 +1,47 @@
+use axum::extract::State;
+use axum::http::StatusCode;
+use uuid::Uuid;
+
+use super::extractors::{Json, Path};
+use crate::services::analyses::{self, Analysis, AnalysisRequest, AnalysisStatus, AnalysisTicket};
+use crate::services::devices::DeviceId;
+use crate::services::error::ApiResult;
+use crate::state::SharedState;
+
+/// Check a product.
+#[utoipa::path(post, path = "/analyses", request_body = AnalysisRequest, responses(
+    (status = 200, description = "A ready analysis under 24 hours old.", body = AnalysisTicket),
+    (status = 202, description = "A pending analysis to poll.", body = AnalysisTicket),
+    (status = 422, description = "unsupportedLink"),
+    (status = 429, description = "refreshCooldownActive, rateLimited"),
+    (status = 503, description = "storefrontUnavailable, databaseUnavailable"),
+))]
+pub async fn request_analysis(
+    State(state): State<SharedState>,
+    device_id: DeviceId,
+    Json(request): Json<AnalysisRequest>,
+) -> ApiResult<(StatusCode, Json<AnalysisTicket>)> {
+    let (pool, storefront) = (&state.pool, &state.storefront);
+    let limit = state.config.max_checks_per_hour;
+    let ticket = analyses::request_analysis(pool, storefront, device_id, &request, limit).await?;
+    let status = match ticket.status {
+        AnalysisStatus::Ready => StatusCode::OK,
+        _ => StatusCode::ACCEPTED,
+    };
+    Ok((status, Json(ticket)))
+}
+
+/// Read an analysis: its stage while pending, then its report or its error.
+#[utoipa::path(get, path = "/analyses/{id}", params(("id" = Uuid, Path)), responses(
+    (status = 200, description = "The analysis.", body = Analysis),
+    (status = 404, description = "analysisNotFound"),
+))]
+pub async fn get_analysis(
+    State(state): State<SharedState>,
+    _: DeviceId,
+    Path(analysis_id): Path<Uuid>,
+) -> ApiResult<Json<Analysis>> {
+    Ok(Json(
+        analyses::read_analysis(&state.pool, analysis_id).await?,
+    ))
+}

@@ -1,0 +1,209 @@
+//! Price alerts. Saving arms an alert, an observed price at or below the target triggers it, and
+//! an armed alert is watching or paused according to its device's push token.
+
+use anyhow::Context;
+use chrono::{DateTime, Utc};
+use rust_decimal::Decimal;
+use serde::Serialize;
+use sqlx::types::Text;
+use sqlx::{PgConnection, PgPool, PgTransaction};
+use storefront::{Marketplace, ProductId, ProductKey};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::devices::{DeviceId, lock_device};
+use super::error::{ApiError, ApiResult};
+use super::live_updates::announce_alert_changes;
+use super::money::{Money, MoneyInput};
+use super::price_schedule::watch_product;
+use super::prices::PricePoint;
+use super::products::{Product, build_key, load_products};
+
+const MAX_ARMED_ALERTS: i64 = 50;
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+enum AlertStatus {
+    Watching,
+    Triggered,
+    Paused,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Alert {
+    id: Uuid,
+    #[schema(value_type = String)]
+    product_id: ProductId,
+    marketplace: Marketplace,
+    target_price: Money,
+    status: AlertStatus,
+    created_at: DateTime<Utc>,
+    #[schema(required)]
+    triggered_at: Option<DateTime<Utc>>,
+    #[schema(required)]
+    triggered_price: Option<Money>,
+    product: Product,
+    sparkline: Vec<PricePoint>,
+}
+
+/// Creates the device's alert for the product, or gives it a new target and arms it again.
+pub async fn save_alert(
+    pool: &PgPool,
+    device_id: DeviceId,
+    key: &ProductKey,
+    target_price: &MoneyInput,
+) -> ApiResult<Alert> {
+    let target_price = target_price
+        .parse_amount(key.marketplace.currency())
+        .map_err(|error| ApiError::InvalidRequest(format!("targetPrice {error}")))?;
+
+    let mut transaction = pool.begin().await?;
+    // Without this lock, simultaneous saves could all count 49 alerts.
+    lock_device(&mut transaction, device_id).await?;
+    let current_price = lock_new_price(&mut transaction, key).await?;
+    if target_price <= Decimal::ZERO || target_price >= current_price {
+        return Err(ApiError::TargetNotBelowPrice);
+    }
+    let alert_id = sqlx::query_scalar!(
+        "INSERT INTO alerts (device_id, marketplace, product_id, target_price)
+         SELECT $1, $2, $3, $4
+         WHERE (SELECT count(*) FROM alerts
+                WHERE device_id = $1 AND triggered_at IS NULL
+                    AND (marketplace, product_id) <> ($2, $3)) < $5
+         ON CONFLICT (device_id, marketplace, product_id) DO UPDATE
+         SET target_price = excluded.target_price, triggered_at = NULL, triggered_price = NULL
+         RETURNING id",
+        device_id.0,
+        key.marketplace.code(),
+        key.id.as_str(),
+        target_price,
+        MAX_ARMED_ALERTS,
+    )
+    .fetch_optional(&mut *transaction)
+    .await?
+    .ok_or(ApiError::AlertLimitReached {
+        limit: MAX_ARMED_ALERTS,
+    })?;
+    watch_product(&mut *transaction, key).await?;
+    announce_alert_changes(&mut *transaction, &[device_id.0]).await?;
+    let mut alerts = load_alerts(&mut transaction, device_id, Some(alert_id)).await?;
+    transaction.commit().await?;
+    Ok(alerts.pop().context("the saved alert is missing")?)
+}
+
+/// Returns the device's alerts, newest first, with two queries however many there are.
+pub async fn list_alerts(pool: &PgPool, device_id: DeviceId) -> sqlx::Result<Vec<Alert>> {
+    load_alerts(&mut *pool.acquire().await?, device_id, None).await
+}
+
+/// Deletes the alert, if it exists, with its notifications.
+pub async fn delete_alert(
+    pool: &PgPool,
+    device_id: DeviceId,
+    key: &ProductKey,
+) -> sqlx::Result<()> {
+    let mut transaction = pool.begin().await?;
+    let device_ids = sqlx::query_scalar!(
+        "DELETE FROM alerts WHERE device_id = $1 AND marketplace = $2 AND product_id = $3
+         RETURNING device_id",
+        device_id.0,
+        key.marketplace.code(),
+        key.id.as_str(),
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    announce_alert_changes(&mut *transaction, &device_ids).await?;
+    transaction.commit().await
+}
+
+/// Triggers the watching alerts that `price` meets and writes one notification for each. Only the
+/// transaction that changes an alert's row writes its notification.
+pub async fn trigger_alerts(
+    transaction: &mut PgTransaction<'_>,
+    key: &ProductKey,
+    price: Decimal,
+) -> sqlx::Result<()> {
+    let device_ids = sqlx::query_scalar!(
+        "WITH triggered AS (
+             UPDATE alerts SET triggered_at = now(), triggered_price = $3
+             FROM devices
+             WHERE marketplace = $1 AND product_id = $2 AND triggered_at IS NULL
+                 AND target_price >= $3 AND devices.id = device_id AND push_token IS NOT NULL
+             RETURNING alerts.id, device_id, target_price
+         ), outbox AS (
+             INSERT INTO notifications (alert_id, price, target_price)
+             SELECT id, $3, target_price FROM triggered
+         )
+         SELECT device_id FROM triggered",
+        key.marketplace.code(),
+        key.id.as_str(),
+        price,
+    )
+    .fetch_all(&mut **transaction)
+    .await?;
+    announce_alert_changes(&mut **transaction, &device_ids).await
+}
+
+/// The lock keeps a new price from being stored between the validation and the save.
+async fn lock_new_price(
+    transaction: &mut PgTransaction<'_>,
+    key: &ProductKey,
+) -> ApiResult<Decimal> {
+    sqlx::query_scalar!(
+        "SELECT CASE WHEN offer_status = 'new' THEN current_price END FROM products
+         WHERE marketplace = $1 AND product_id = $2 FOR NO KEY UPDATE",
+        key.marketplace.code(),
+        key.id.as_str(),
+    )
+    .fetch_optional(&mut **transaction)
+    .await?
+    .ok_or(ApiError::ProductUnavailable)?
+    .ok_or(ApiError::PriceUnavailable)
+}
+
+async fn load_alerts(
+    connection: &mut PgConnection,
+    device_id: DeviceId,
+    only_alert_id: Option<Uuid>,
+) -> sqlx::Result<Vec<Alert>> {
+    let rows = sqlx::query!(
+        r#"SELECT alerts.id, marketplace AS "marketplace: Text<Marketplace>",
+               product_id AS "product_id: Text<ProductId>", target_price, alerts.created_at,
+               triggered_at, triggered_price, push_token IS NOT NULL AS "has_push_token!"
+           FROM alerts JOIN devices ON devices.id = device_id
+           WHERE device_id = $1 AND alerts.id = coalesce($2, alerts.id)
+           ORDER BY alerts.created_at DESC, alerts.id"#,
+        device_id.0,
+        only_alert_id,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let keys: Vec<_> = rows
+        .iter()
+        .map(|row| build_key(row.marketplace, row.product_id.clone()))
+        .collect();
+    let mut products = load_products(connection, &keys).await?;
+
+    let alerts = rows.into_iter().zip(keys).filter_map(|(row, key)| {
+        let details = products.remove(&key)?;
+        let to_money = |amount| Money::new(amount, key.marketplace.currency());
+        Some(Alert {
+            id: row.id,
+            target_price: to_money(row.target_price),
+            status: match (row.triggered_at, row.has_push_token) {
+                (Some(_), _) => AlertStatus::Triggered,
+                (None, true) => AlertStatus::Watching,
+                (None, false) => AlertStatus::Paused,
+            },
+            created_at: row.created_at,
+            triggered_at: row.triggered_at,
+            triggered_price: row.triggered_price.map(to_money),
+            product_id: key.id,
+            marketplace: key.marketplace,
+            sparkline: details.history.build_sparkline(),
+            product: details.product,
+        })
+    });
+    Ok(alerts.collect())
+}

@@ -1,0 +1,9 @@
+//! Price history and what it says about the current price.
+
+mod history;
+mod summary;
+
+pub use history::{
+    PriceHistory, PricePoint, PriceRange, find_last_price, list_prices, store_observed_price,
+};
+pub use summary::{PriceSummary, summarize_prices};

@@ -5,6 +5,10 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  // Added to the preset's transforms, which omit .mjs files.
+  transform: { '\\.mjs$': 'babel-jest' },
   // These packages publish untranspiled source or ES modules only.
-  transformIgnorePatterns: ['node_modules/(?!react-native|@react-native|@react-navigation|uuid)'],
+  transformIgnorePatterns: [
+    'node_modules/(?!react-native|@react-native|@react-navigation|uuid|d3-|internmap)',
+  ],
 };

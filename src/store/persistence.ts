@@ -1,0 +1,53 @@
+import { serializeProductKey } from '../lib/productKey';
+import type { KeyValueStorage, Unsubscribe } from '../platform/types';
+import { alertDeletionsRecord, useAlertDeletionStore } from './alertDeletions';
+import { historyCollection, replaceHistory, useHistoryStore, type HistoryEntry } from './history';
+import { setLinkDraft } from './linkDraft';
+import { DEFAULT_SETTINGS, settingsRecord, useSettingsStore } from './settings';
+import { showToast } from './toast';
+
+export async function loadStores(storage: KeyValueStorage): Promise<void> {
+  const [settings, entries, deletions] = await Promise.all([
+    settingsRecord.read(storage),
+    historyCollection.readAll(storage),
+    alertDeletionsRecord.read(storage),
+  ]);
+  useSettingsStore.setState(settings ?? DEFAULT_SETTINGS);
+  replaceHistory(entries);
+  useAlertDeletionStore.setState({ deletions: deletions ?? [] });
+  setLinkDraft('');
+}
+
+export function reportWriteFailure(): void {
+  showToast({ message: 'Couldn’t save to this phone. Its storage may be full.' });
+}
+
+async function writeHistoryChanges(
+  storage: KeyValueStorage,
+  entries: HistoryEntry[],
+  previousEntries: HistoryEntry[],
+): Promise<void> {
+  const ids = new Set(entries.map(serializeProductKey));
+  const removedIds = previousEntries.map(serializeProductKey).filter((id) => !ids.has(id));
+  const writtenEntries = new Set(previousEntries);
+  const writes = entries
+    .filter((entry) => !writtenEntries.has(entry))
+    .map((entry) => historyCollection.getRecord(serializeProductKey(entry)).write(storage, entry));
+  await Promise.all([...writes, historyCollection.remove(storage, removedIds)]);
+}
+
+/** Writes every later change of the persistent stores to `storage`. */
+export function persistStores(storage: KeyValueStorage): Unsubscribe {
+  const subscriptions = [
+    useSettingsStore.subscribe((settings) => {
+      settingsRecord.write(storage, settings).catch(reportWriteFailure);
+    }),
+    useHistoryStore.subscribe((state, previousState) => {
+      writeHistoryChanges(storage, state.entries, previousState.entries).catch(reportWriteFailure);
+    }),
+    useAlertDeletionStore.subscribe(({ deletions }) => {
+      alertDeletionsRecord.write(storage, deletions).catch(reportWriteFailure);
+    }),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

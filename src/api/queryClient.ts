@@ -1,0 +1,33 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { serializeProductKey, type ProductKey } from '../lib/productKey';
+import { ApiError } from './errors';
+
+const STALE_TIME_MS = 30_000;
+
+export const queryKeys = {
+  alerts: ['alerts'],
+  notificationPermission: ['notificationPermission'],
+  /** The prefix of every query about `product`. */
+  getProduct: (product: ProductKey) => ['product', serializeProductKey(product)],
+  getReport: (product: ProductKey) => [...queryKeys.getProduct(product), 'report'],
+  getPrices: (product: ProductKey) => [...queryKeys.getProduct(product), 'prices'],
+  getReviews: (product: ProductKey) => [...queryKeys.getProduct(product), 'reviews'],
+};
+
+function isClientError(error: Error): boolean {
+  return error instanceof ApiError && error.status !== null && error.status < 500;
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        retry: (failureCount, error) => failureCount < 1 && !isClientError(error),
+      },
+      // A write fails at once while offline, instead of running later without the user.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { tones, type Tone } from '../theme/colors';
+import { useColors } from '../theme/ThemeContext';
+import { radii, spacing } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
+import { Text } from './Text';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  /** The buttons that lead on from this state. */
+  children?: ReactNode;
+}
+
+export function EmptyState(props: EmptyStateProps): ReactElement {
+  const { icon, title, message, tone = 'primary', children } = props;
+  const colors = useColors();
+  return (
+    <View style={[styles.panel, { backgroundColor: colors[tones[tone].soft] }]}>
+      <View style={[styles.iconTile, { backgroundColor: colors.surface }]}>
+        <Icon name={icon} size={32} color={tones[tone].text} />
+      </View>
+      <Text role="heading" variant="heading" style={layout.centeredText}>
+        {title}
+      </Text>
+      <Text style={layout.centeredText}>{message}</Text>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxl,
+    borderRadius: radii.xl,
+  },
+  iconTile: { padding: spacing.lg, marginBottom: spacing.sm, borderRadius: radii.lg },
+  actions: { minWidth: 190, maxWidth: '100%', gap: spacing.sm, marginTop: spacing.sm },
+});

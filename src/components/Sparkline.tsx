@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import { toEpochDay } from '../lib/dates';
+import { buildStepPath } from '../lib/stepLine';
+import { useColors } from '../theme/ThemeContext';
+
+const STROKE_WIDTH = 1.75;
+
+interface SparklineProps {
+  points: { date: string; price: string }[];
+  width: number;
+  height: number;
+}
+
+/** Decorative: the prices beside it carry the information. Draws nothing under two points. */
+export function Sparkline({ points, width, height }: SparklineProps): ReactElement | null {
+  const colors = useColors();
+  if (points.length < 2) {
+    return null;
+  }
+  const days = points.map((point) => toEpochDay(point.date));
+  const prices = points.map((point) => Number(point.price));
+  const firstDay = Math.min(...days);
+  // The last point gets a step of average length, so that the latest change is visible.
+  const daySpan = ((Math.max(...days) - firstDay) * points.length) / (points.length - 1);
+  const highestPrice = Math.max(...prices);
+  const priceSpan = highestPrice - Math.min(...prices);
+  const startXs = days.map((day) => ((day - firstDay) / daySpan) * width);
+  const steps = prices.map((price, index) => {
+    const depth = priceSpan === 0 ? 0.5 : (highestPrice - price) / priceSpan;
+    return {
+      startX: startXs[index] ?? 0,
+      endX: startXs[index + 1] ?? width,
+      y: STROKE_WIDTH + depth * (height - 2 * STROKE_WIDTH),
+    };
+  });
+  return (
+    <Svg width={width} height={height}>
+      <Path
+        d={buildStepPath(steps)}
+        fill="none"
+        stroke={colors.primary}
+        strokeWidth={STROKE_WIDTH}
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { sizes } from '../theme/tokens';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  role: Role;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A pressable with the minimum touch target and the pressed and disabled appearance. */
+export function Touchable({ role, style, disabled, ...props }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [
+        touchStyles.target,
+        style,
+        pressed && touchStyles.pressed,
+        disabled && touchStyles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export const touchStyles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+
+import { useMountEvent } from '../../api/events';
+import { usePlatform } from '../../platform/PlatformContext';
+import { persistStores } from '../../store/persistence';
+import { useAlertDeletionQueue } from '../alerts/useAlertDeletionQueue';
+import { useLiveUpdates } from '../notifications/useLiveUpdates';
+import { useShareIntake } from '../share/useShareIntake';
+import { useConnectionMonitor } from './useConnectionMonitor';
+import { useDeviceSync } from './useDeviceSync';
+import { useSavedDataPruning } from './useSavedDataPruning';
+
+/** The work that belongs to no screen. Mounted once storage and navigation are ready. */
+export function AppEffects(): null {
+  const platform = usePlatform();
+  useEffect(() => persistStores(platform.storage), [platform]);
+  useEffect(() => platform.hideSplashScreen(), [platform]);
+  useConnectionMonitor();
+  useDeviceSync();
+  useLiveUpdates();
+  useAlertDeletionQueue();
+  useSavedDataPruning();
+  useShareIntake();
+  useMountEvent('appOpened');
+  return null;
+}

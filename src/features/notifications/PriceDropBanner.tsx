@@ -1,0 +1,98 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTrackEvent } from '../../api/events';
+import { queryKeys } from '../../api/queryClient';
+import { IconButton } from '../../components/Button';
+import { IconCircle } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { pickProductKey } from '../../lib/productKey';
+import { openAboveTabs } from '../../navigation/routes';
+import { usePlatform } from '../../platform/PlatformContext';
+import type { PushNotification } from '../../platform/types';
+import { createStylesHook } from '../../theme/ThemeContext';
+import { durations, radii, spacing } from '../../theme/tokens';
+
+/**
+ * Shows notifications that arrive in the foreground and opens those that the user taps. A banner
+ * stays until it is answered, because it is the only time that the notification is shown.
+ */
+export function PriceDropBanner(): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { pushGateway } = usePlatform();
+  const queryClient = useQueryClient();
+  const trackEvent = useTrackEvent();
+  const [queue, setQueue] = useState<PushNotification[]>([]);
+
+  const openNotification = useCallback(
+    (notification: PushNotification) => {
+      trackEvent('notificationOpened');
+      void queryClient.invalidateQueries({ queryKey: queryKeys.getProduct(notification) });
+      openAboveTabs('Report', pickProductKey(notification));
+    },
+    [queryClient, trackEvent],
+  );
+
+  useEffect(
+    () =>
+      pushGateway.onNotification(({ type, notification }) => {
+        if (type === 'opened') {
+          openNotification(notification);
+        } else {
+          setQueue((notifications) => [...notifications, notification]);
+          AccessibilityInfo.announceForAccessibility(`${notification.title}. ${notification.body}`);
+        }
+      }),
+    [pushGateway, openNotification],
+  );
+
+  const [notification] = queue;
+  if (!notification) {
+    return null;
+  }
+  const dismissBanner = (): void => setQueue((notifications) => notifications.slice(1));
+  const openBanner = (): void => {
+    dismissBanner();
+    openNotification(notification);
+  };
+  return (
+    <Animated.View
+      key={notification.id}
+      entering={FadeInUp.duration(durations.medium)}
+      style={[styles.banner, { top: insets.top + spacing.xs }]}
+    >
+      <Touchable role="button" onPress={openBanner} style={styles.content}>
+        <IconCircle name="bell-ring" tone="primary" />
+        <View style={layout.fill}>
+          <Text variant="label">{notification.title}</Text>
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {notification.body}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton label="Dismiss" icon="close" color="textMuted" onPress={dismissBanner} />
+    </Animated.View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  banner: {
+    ...layout.compactRow,
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radii.lg,
+    borderWidth: 1.5,
+    borderColor: colors.primary,
+    backgroundColor: colors.surface,
+    boxShadow: `0 8px 24px ${colors.overlay}33`,
+  },
+  content: { ...layout.row, flex: 1, padding: spacing.md, paddingRight: 0 },
+}));

@@ -1,0 +1,133 @@
+import { useState, type ReactElement } from 'react';
+
+import { useAlert } from '../../api/alerts';
+import { useRunAnalysis } from '../../api/analyses';
+import type { Report } from '../../api/types';
+import { Button, IconButton } from '../../components/Button';
+import { StackHeader } from '../../components/Header';
+import { layout } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { isSameProduct, pickProductKey } from '../../lib/productKey';
+import { openAboveTabs, type ScreenProps } from '../../navigation/routes';
+import { useIsOnline } from '../../store/connection';
+import { useMoneyFormatter } from '../../store/useMoneyFormatter';
+import { AlertButton } from '../alerts/AlertButton';
+import { AlertSheet } from '../alerts/AlertSheet';
+import { describeAlert } from '../alerts/describeAlert';
+import { describeStatus } from './describeStatus';
+import { PriceCard } from './PriceCard';
+import { RedFlags } from './RedFlags';
+import { ReportGate } from './ReportGate';
+import { ReportHeader } from './ReportHeader';
+import { ReviewBreakdown } from './ReviewBreakdown';
+import { ScoreCard } from './ScoreCard';
+import { StorefrontRatings } from './StorefrontRatings';
+import { useRecordView, useReportActions } from './useReportActions';
+
+const TITLE = 'Product report';
+
+function ReportSections({ report }: { report: Report }): ReactElement {
+  // Without readable reviews, the store's own figures are the best evidence, so they come first.
+  if (report.reviewsAnalysed === 0) {
+    return (
+      <>
+        <ScoreCard report={report} />
+        <StorefrontRatings product={report.product} />
+        <PriceCard report={report} />
+      </>
+    );
+  }
+  return (
+    <>
+      <ScoreCard report={report} />
+      <ReviewBreakdown report={report} />
+      <RedFlags report={report} />
+      <PriceCard report={report} />
+      <StorefrontRatings product={report.product} />
+    </>
+  );
+}
+
+function ReportView({
+  report,
+  isSubstitute,
+}: {
+  report: Report;
+  isSubstitute?: boolean;
+}): ReactElement {
+  const { product } = report;
+  const isOnline = useIsOnline();
+  const alert = useAlert(report);
+  const formatPrice = useMoneyFormatter(product.currency);
+  const { openInStorefront, shareReport } = useReportActions(report);
+  const { mutate, isPending, error } = useRunAnalysis();
+  const [isAlertSheetOpen, setIsAlertSheetOpen] = useState(false);
+  const openAlertSheet = (): void => setIsAlertSheetOpen(true);
+  useRecordView(report);
+
+  const showSubstitute = (newReport: Report): void => {
+    if (!isSameProduct(newReport, report)) {
+      openAboveTabs('Report', { ...pickProductKey(newReport), isSubstitute: true });
+    }
+  };
+  const startRefresh = (): void =>
+    mutate({ url: product.url, refresh: true }, { onSuccess: showSubstitute });
+  const status = describeStatus(report, { isPending, error, isOnline, startRefresh });
+
+  return (
+    <Screen
+      header={
+        <StackHeader title={TITLE}>
+          <IconButton
+            label="Refresh"
+            icon="refresh"
+            disabled={!isOnline || isPending}
+            onPress={startRefresh}
+          />
+          <IconButton label="Share report" icon="export-variant" onPress={shareReport} />
+        </StackHeader>
+      }
+      notice={(isPending || error) && status && <Notice {...status} />}
+      footer={
+        <>
+          <AlertButton product={product} alert={alert} onPress={openAlertSheet} />
+          <Button
+            variant="outline"
+            icon="open-in-new"
+            label="Open in store"
+            onPress={openInStorefront}
+            style={layout.grow}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <ReportHeader product={product} />
+        {!isPending && !error && status && <Notice {...status} />}
+        {isSubstitute && (
+          <Notice
+            tone="warning"
+            icon="swap-horizontal"
+            message="Amazon showed a different version of the product than your link names. This report is for the one above."
+          />
+        )}
+        {alert && <Notice {...describeAlert(alert, formatPrice)} onPress={openAlertSheet} />}
+        <ReportSections report={report} />
+      </ScrollContent>
+      <AlertSheet
+        product={product}
+        isOpen={isAlertSheetOpen}
+        onClose={() => setIsAlertSheetOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
+  return (
+    <ReportGate title={TITLE} product={route.params}>
+      {(report) => <ReportView report={report} isSubstitute={route.params.isSubstitute} />}
+    </ReportGate>
+  );
+}

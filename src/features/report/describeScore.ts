@@ -1,0 +1,143 @@
+import type { Evidence, Report, Topic } from '../../api/types';
+import type { Tone } from '../../theme/colors';
+import { formatCount, formatInteger, formatPercent } from '../../lib/text';
+import { FLAG_BADGES, FLAGS } from './labels';
+
+export interface VerdictWarning {
+  message: string;
+  tone: Tone;
+  /** The reviews that show the evidence. */
+  reviewFilter: { topic?: Topic; showFlagged?: boolean };
+}
+
+export function isPartialSample(report: Report): boolean {
+  return report.product.reviewCount > report.reviewsAnalysed;
+}
+
+function describeFinding({ note, flaggedCount, evidence }: Report): string {
+  if (note === 'limitedReviews') {
+    return 'Under 10 reviews is too few for a firm verdict, whatever the score.';
+  }
+  if (evidence.warnings.includes('highFlaggedShare')) {
+    return 'Many reviews look suspect.';
+  }
+  return flaggedCount === 0 ? 'No review looks suspect.' : 'Most reviews look genuine.';
+}
+
+/** The finding, the coverage and the likely range, shown under the verdict. */
+export function describeVerdict(report: Report): string {
+  const range = report.evidence.scoreRange;
+  const coverage = isPartialSample(report)
+    ? ` of ${formatCount(report.product.reviewCount, 'rating')}`
+    : '';
+  const rangeText =
+    range && range.low < range.high ? `; likely range ${range.low}–${range.high}` : '';
+  const reviews = formatCount(report.reviewsAnalysed, 'review');
+  return `${describeFinding(report)} Based on ${reviews}${coverage}${rangeText}.`;
+}
+
+export function describeMissingScore({ product }: Report): string {
+  if (product.reviewCount === 0) {
+    return 'Nobody has rated this product yet. Check again once it has some reviews.';
+  }
+  const ratings = `This product has ${formatCount(product.reviewCount, 'rating')}`;
+  return product.reviewsRequireSignIn
+    ? `${ratings}, but Amazon shows its reviews only to signed-in shoppers, so we couldn’t test them.`
+    : `${ratings}, but its page shows no written review for us to test.`;
+}
+
+function listWarningsOfKind(kind: Evidence['warnings'][number], report: Report): VerdictWarning[] {
+  switch (kind) {
+    case 'highSeverityRedFlag':
+      return report.redFlags
+        .filter(({ severity }) => severity === 'high')
+        .map(({ topic, title, mentionCount }) => ({
+          message: `${title}: reported in ${formatCount(mentionCount, 'review')}`,
+          tone: 'danger',
+          reviewFilter: { topic },
+        }));
+    case 'lowAdjustedRating': {
+      const message = `Unflagged reviews average only ${report.adjustedRating?.toFixed(1)} stars`;
+      return [{ message, tone: 'warning', reviewFilter: {} }];
+    }
+    case 'highFlaggedShare': {
+      const share = formatPercent(report.flaggedCount, report.reviewsAnalysed);
+      const message = `${share} of the reviews are flagged`;
+      return [{ message, tone: 'warning', reviewFilter: { showFlagged: true } }];
+    }
+  }
+}
+
+/** What a good score must not hide, with the dangers first. */
+export function listWarnings(report: Report): VerdictWarning[] {
+  return report.evidence.warnings
+    .flatMap((kind) => listWarningsOfKind(kind, report))
+    .sort((first, second) => Number(second.tone === 'danger') - Number(first.tone === 'danger'));
+}
+
+function describeTrend({ trendBasis }: Evidence): string {
+  if (!trendBasis) {
+    return 'Set to a neutral 50, as it takes reviews from both the last 90 days and before.';
+  }
+  const { recentCount, recentRating, earlierRating } = trendBasis;
+  return (
+    `${recentRating.toFixed(1)} stars from ${formatCount(recentCount, 'review')} in the last 90 days, ` +
+    `against ${earlierRating.toFixed(1)} before. 50 means no change.`
+  );
+}
+
+export interface SubScore {
+  name: string;
+  weightPercent: number;
+  value: number;
+  explanation: string;
+}
+
+export function listSubScores(report: Report): SubScore[] {
+  const unflaggedCount = report.reviewsAnalysed - report.flaggedCount;
+  const positiveCount = formatInteger(report.evidence.positiveCount);
+  return [
+    {
+      name: 'Authenticity',
+      weightPercent: 50,
+      value: report.authenticity ?? 0,
+      explanation: `No flag on ${formatInteger(unflaggedCount)} of ${formatCount(report.reviewsAnalysed, 'review')}.`,
+    },
+    {
+      name: 'Sentiment',
+      weightPercent: 30,
+      value: report.sentiment ?? 0,
+      explanation: `Positive in ${positiveCount} of ${formatCount(unflaggedCount, 'unflagged review')}.`,
+    },
+    {
+      name: 'Trend',
+      weightPercent: 20,
+      value: report.trend ?? 0,
+      explanation: describeTrend(report.evidence),
+    },
+  ];
+}
+
+const TEST_REQUIREMENTS = {
+  pattern: 'longer reviews to compare',
+  aiText: 'English reviews of 15 words or more',
+  burst: 'more reviews over a longer time',
+};
+
+/** Explains the tests that lacked data, which is different from finding nothing. */
+export function describeSkippedTests({ testedCounts }: Evidence): string {
+  return FLAGS.filter((flag) => testedCounts[flag] === 0)
+    .map((flag) => `The ${FLAG_BADGES[flag].shortLabel} test needs ${TEST_REQUIREMENTS[flag]}.`)
+    .join(' ');
+}
+
+export function describeSample(report: Report): string {
+  const { sampleRating } = report.evidence;
+  if (!isPartialSample(report) || sampleRating === null) {
+    return '';
+  }
+  return (
+    `The reviews we could read average ${sampleRating.toFixed(1)} before any are left out, ` +
+    'so a gap between the two ratings comes partly from sampling.'
+  );
+}

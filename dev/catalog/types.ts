@@ -70,7 +70,8 @@ export interface DemoProduct extends DemoListing {
 }
 
 /** An item of `GET /control/products`. */
-export interface DemoLink extends DemoListing {
+export interface DemoLink extends Omit<DemoListing, 'marketplace'> {
+  marketplace: string;
   url: string;
   price: string | null;
 }

@@ -18,6 +18,7 @@ export const POWER_BANK_REVIEWS: ReviewGroup[] = [
 2 | Bribe card | Seller emailed twice offering a refund if I changed my review to five stars. Nope.
 3 | Number is made up | Display sits at 100 for ages, then 60, then 12.
 1 | Junk | Stopped working the third time I used it.
+3 | Bring your own cable | The one in the box is four inches long. Bank itself is so-so.
 4 | Does the job | Kid uses it for his tablet in the car.
 2 | No fast charge | Says 22W, my phone says "charging slowly". False advertising.
 `,

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import {
   GestureDetector,
@@ -47,8 +47,8 @@ export function ChartCursor(props: ChartCursorProps): ReactElement {
   const cursorIndex = useSharedValue(lastIndex);
   const tooltipWidth = useSharedValue(0);
 
-  const gestureCallbacks = useMemo(() => {
-    const moveCursor = ({ x }: { x: number }): void => {
+  const moveCursor = useCallback(
+    ({ x }: { x: number }): void => {
       'worklet';
       const index = findNearestIndex(xs, x);
       if (index === cursorIndex.get()) {
@@ -59,16 +59,17 @@ export function ChartCursor(props: ChartCursorProps): ReactElement {
       }
       cursorIndex.set(index);
       scheduleOnRN(setLabelIndex, index);
-    };
-    return { onActivate: moveCursor, onUpdate: moveCursor };
-  }, [xs, ys, cursorIndex, playHapticTick]);
+    },
+    [xs, ys, cursorIndex, playHapticTick],
+  );
   const pan = usePanGesture({
     testID: 'chartDrag',
     activeOffsetX: [-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE],
     failOffsetY: [-SCROLL_ACTIVATION_DISTANCE, SCROLL_ACTIVATION_DISTANCE],
-    ...gestureCallbacks,
+    onActivate: moveCursor,
+    onUpdate: moveCursor,
   });
-  const tap = useTapGesture({ onActivate: gestureCallbacks.onActivate });
+  const tap = useTapGesture({ onActivate: moveCursor });
   const gesture = useCompetingGestures(pan, tap);
 
   const lineStyle = useAnimatedStyle(() => ({

@@ -25,8 +25,7 @@ enum Scope {
     /// Those that begin earlier in the sentence.
     Preceding,
     Sentence,
-    /// All in the title or text.
-    Text,
+    Review,
 }
 
 #[derive(Clone, Copy)]
@@ -52,7 +51,7 @@ impl Cue {
             "following" => Scope::Following,
             "preceding" => Scope::Preceding,
             "sentence" => Scope::Sentence,
-            "text" => Scope::Text,
+            "review" => Scope::Review,
             _ => return Err(format!("unknown scope `{scope_name}`")),
         };
         Ok(Self {
@@ -70,9 +69,9 @@ pub struct ContextRules {
     pub sentence_end: WordId,
 }
 
-/// The topics that cues suppress in one text.
+/// The topics that cues suppress in one review.
 pub struct Suppressions {
-    in_text: TopicSet,
+    in_review: TopicSet,
     by_first_token: Vec<TopicSet>,
     by_any_token: Vec<TopicSet>,
 }
@@ -80,7 +79,7 @@ pub struct Suppressions {
 impl Suppressions {
     /// Returns whether a phrase of `topic` that spans `tokens` is suppressed.
     pub fn contains(&self, topic: Topic, tokens: Range<usize>) -> bool {
-        self.in_text.contains(topic)
+        self.in_review.contains(topic)
             || self.by_first_token[tokens.start].contains(topic)
             || self.by_any_token[tokens]
                 .iter()
@@ -91,7 +90,7 @@ impl Suppressions {
 impl ContextRules {
     pub fn find_suppressions(&self, words: &[WordId], has_low_stars: bool) -> Suppressions {
         let mut suppressions = Suppressions {
-            in_text: TopicSet::default(),
+            in_review: TopicSet::default(),
             by_first_token: vec![TopicSet::default(); words.len()],
             by_any_token: vec![TopicSet::default(); words.len()],
         };
@@ -105,14 +104,14 @@ impl ContextRules {
                     &mut suppressions.by_any_token[range]
                 }
                 Some(range) => &mut suppressions.by_first_token[range],
-                None => slice::from_mut(&mut suppressions.in_text),
+                None => slice::from_mut(&mut suppressions.in_review),
             };
             sets.iter_mut().for_each(|set| set.extend(cue.topics));
         }
         suppressions
     }
 
-    /// Returns the tokens in the scope of the cue at `cue`, or `None` for the whole text.
+    /// Returns the tokens in the scope of the cue at `cue`, or `None` for the whole review.
     fn resolve_scope(
         &self,
         scope: Scope,
@@ -144,7 +143,7 @@ impl ContextRules {
             }
             Scope::Preceding => find_sentence_start()..cue.start,
             Scope::Sentence => find_sentence_start()..find_end(&is_sentence_end),
-            Scope::Text => return None,
+            Scope::Review => return None,
         })
     }
 }

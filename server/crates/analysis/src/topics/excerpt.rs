@@ -39,7 +39,7 @@ pub fn build_excerpt(
     matched: Range<usize>,
 ) -> (String, TextRange) {
     let sentence = find_sentence(text, tokens, sentence_end, &matched);
-    let mut before = text[sentence.start..matched.start].trim_start();
+    let mut before = trim_leading_symbols(&text[sentence.start..matched.start]);
     let mut after = text[matched.end..sentence.end].trim_end();
     let (mut prefix, mut suffix) = ("", "");
 
@@ -94,4 +94,11 @@ fn find_sentence(
         }
     }
     start..text.len()
+}
+
+/// Drops a bullet or the previous sentence's closing quote, but not a symbol attached to a word.
+fn trim_leading_symbols(text: &str) -> &str {
+    let first_word_start = text.find(char::is_alphanumeric).unwrap_or(text.len());
+    let symbols = text[..first_word_start].trim_end_matches(|symbol: char| !symbol.is_whitespace());
+    &text[symbols.len()..]
 }

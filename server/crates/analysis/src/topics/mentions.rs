@@ -1,6 +1,5 @@
 //! Finds the topics that one review reports.
 
-use std::cmp::Reverse;
 use std::ops::Range;
 
 use serde::{Deserialize, Serialize};
@@ -16,6 +15,8 @@ use super::topic::Topic;
 pub(super) const MAX_LOW_STARS: u8 = 3;
 /// A longer match spans filler, such as a run of symbols, rather than a phrase.
 const MAX_MATCH_BYTES: usize = 200;
+/// In tokens: a highlight that names the problem without covering the whole sentence.
+const PREFERRED_MATCH_LENGTH: usize = 4;
 
 /// One review's report of one topic.
 #[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
@@ -38,23 +39,14 @@ pub struct TopicMention {
 /// Returns at most one mention per topic, in topic order. A match in `text` takes precedence over
 /// one in `title`.
 pub fn find_topic_mentions(stars: u8, title: &str, text: &str) -> Vec<TopicMention> {
-    let mut mentions = find_field_mentions(stars, text);
-    for mention in find_field_mentions(stars, title) {
-        if mentions.iter().all(|other| other.topic != mention.topic) {
-            mentions.push(TopicMention {
-                text_range: None,
-                ..mention
-            });
-        }
-    }
-    mentions.sort_by_key(|mention| mention.topic);
-    mentions
-}
-
-fn find_field_mentions(stars: u8, field: &str) -> Vec<TopicMention> {
     let rules = &*RULE_SET;
     let has_low_stars = stars <= MAX_LOW_STARS;
-    let tokens = tokenize_text(field, &rules.lexicon);
+    // One search covers both fields, as a cue in one can apply to the other.
+    let review = format!("{text}\n{title}");
+    let tokens = tokenize_text(&review, &rules.lexicon);
+    let is_in_text =
+        |found: &PatternMatch<Phrase>| tokens.byte_ranges[found.start].start < text.len();
+
     let mut matches = rules.phrases.find_matches(&tokens.words);
     matches.retain(|found| {
         (found.value.is_clear || has_low_stars)
@@ -68,13 +60,16 @@ fn find_field_mentions(stars: u8, field: &str) -> Vec<TopicMention> {
         .find_suppressions(&tokens.words, has_low_stars);
     matches.retain(|found| !suppressions.contains(found.value.topic, found.start..found.end));
 
-    // Per topic, keep the first clear match, or else the first weak one, at its longest.
     matches.sort_by_key(|found| {
+        let length_error = (found.end - found.start).abs_diff(PREFERRED_MATCH_LENGTH);
+        let Phrase { topic, is_clear } = *found.value;
         (
-            found.value.topic,
-            !found.value.is_clear,
+            topic,
+            !is_in_text(found),
+            !is_clear,
+            length_error,
             found.start,
-            Reverse(found.end),
+            found.end,
         )
     });
     matches.dedup_by_key(|found| found.value.topic);
@@ -82,7 +77,7 @@ fn find_field_mentions(stars: u8, field: &str) -> Vec<TopicMention> {
     let build_mention = |found: &PatternMatch<Phrase>| {
         let byte_range = get_byte_range(&tokens, found);
         let (excerpt, matched_range) = build_excerpt(
-            field,
+            &review,
             &tokens,
             rules.context.sentence_end,
             byte_range.clone(),
@@ -91,7 +86,7 @@ fn find_field_mentions(stars: u8, field: &str) -> Vec<TopicMention> {
             topic: found.value.topic,
             excerpt,
             matched_range,
-            text_range: Some(TextRange::from_byte_range(field, byte_range)),
+            text_range: is_in_text(found).then(|| TextRange::from_byte_range(text, byte_range)),
             is_clear: found.value.is_clear,
             stars,
         }

@@ -4,14 +4,15 @@ use std::collections::HashMap;
 
 use super::lexicon::{Lexicon, WordSet};
 use super::pattern::Pattern;
-use super::tokenizer::SENTENCE_END;
 
 const OPERATORS: [char; 6] = ['(', ')', '|', '?', '!', '&'];
 
 /// The vocabulary piece with the words that `^` and `$` test for.
 pub const CLAUSE_BOUNDARY: &str = "<clause-boundary>";
 /// The vocabulary piece with the words that a `~` gap does not skip.
-const GAP_STOP: &str = "<gap-stop>";
+const CLAUSE_GAP_STOP: &str = "<clause-gap-stop>";
+/// The vocabulary piece with the words that a `*` or `@` gap does not skip.
+const SENTENCE_GAP_STOP: &str = "<sentence-gap-stop>";
 
 #[derive(Default)]
 pub struct PatternParser {
@@ -22,19 +23,16 @@ pub struct PatternParser {
 impl PatternParser {
     /// Makes `name`, such as `<duration>`, stand for the pattern `source` in later patterns.
     pub fn define_piece(&mut self, name: &str, source: &str) -> Result<(), String> {
-        let pattern = self.parse_pattern(source)?;
+        let pattern = self.parse_source(source)?;
         match self.vocabulary.insert(name.to_owned(), pattern) {
             Some(_) => Err(format!("{name} is already defined")),
             None => Ok(()),
         }
     }
 
+    /// Parses the pattern of a rule, which must consume at least one word.
     pub fn parse_pattern(&mut self, source: &str) -> Result<Pattern, String> {
-        let mut rest = source;
-        let pattern = self.parse_choice(&mut rest)?;
-        if !rest.is_empty() {
-            return Err(format!("unexpected `{rest}`"));
-        }
+        let pattern = self.parse_source(source)?;
         if pattern.collect_first_words(&mut Vec::new()) {
             return Err(format!("`{source}` can match zero words"));
         }
@@ -49,6 +47,14 @@ impl PatternParser {
                 "{name} must be defined as a choice of single words"
             )),
         }
+    }
+
+    fn parse_source(&mut self, mut source: &str) -> Result<Pattern, String> {
+        let pattern = self.parse_choice(&mut source)?;
+        if !source.is_empty() {
+            return Err(format!("unexpected `{source}`"));
+        }
+        Ok(pattern)
     }
 
     fn parse_choice(&mut self, rest: &mut &str) -> Result<Pattern, String> {
@@ -73,7 +79,18 @@ impl PatternParser {
     fn parse_sequence(&mut self, rest: &mut &str) -> Result<Pattern, String> {
         let mut items = vec![self.parse_item(rest)?];
         while !rest.is_empty() && !rest.starts_with(['|', ')']) {
-            items.push(self.parse_item(rest)?);
+            let is_unordered_gap = rest.starts_with('@');
+            let item = self.parse_item(rest)?;
+            if is_unordered_gap {
+                let (left, right) = (items.remove(items.len() - 1), self.parse_item(rest)?);
+                let forward = vec![left, item, right];
+                let backward = forward.iter().rev().cloned().collect();
+                items.push(Pattern::Choice(
+                    [forward, backward].map(Pattern::Sequence).into(),
+                ));
+            } else {
+                items.push(item);
+            }
         }
         Ok(combine_patterns(items, Pattern::Sequence))
     }
@@ -110,8 +127,8 @@ impl PatternParser {
             None => Err("expected a word".to_owned()),
             Some('^') => Ok(Pattern::After(self.get_word_set(CLAUSE_BOUNDARY)?)),
             Some('$') => Ok(Pattern::Before(Box::new(self.parse_term(CLAUSE_BOUNDARY)?))),
-            Some('~') => parse_gap(term, self.get_word_set(GAP_STOP)?),
-            Some('*') => parse_gap(term, self.intern_words(vec![SENTENCE_END.to_owned()])),
+            Some('~') => parse_gap(term, self.get_word_set(CLAUSE_GAP_STOP)?),
+            Some('*' | '@') => parse_gap(term, self.get_word_set(SENTENCE_GAP_STOP)?),
             Some('<') => {
                 let piece = self.vocabulary.get(term).cloned();
                 piece.ok_or_else(|| format!("{term} is not defined"))
@@ -120,16 +137,10 @@ impl PatternParser {
                 let forms = term
                     .strip_suffix('+')
                     .map_or(vec![term.to_owned()], inflect_word);
-                Ok(Pattern::Word(self.intern_words(forms)))
+                let ids = forms.into_iter().map(|form| self.lexicon.intern_word(form));
+                Ok(Pattern::Word(ids.collect()))
             }
         }
-    }
-
-    fn intern_words(&mut self, words: Vec<String>) -> WordSet {
-        words
-            .into_iter()
-            .map(|word| self.lexicon.intern_word(word))
-            .collect()
     }
 }
 

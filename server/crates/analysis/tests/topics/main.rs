@@ -1,6 +1,9 @@
 //! Red-flag detection through the crate's public interface.
 
+mod mentions;
+mod properties;
 mod red_flags;
+mod sentences;
 
 use analysis::TextRange;
 

@@ -1,50 +1,80 @@
 // Arrived damaged: the item was broken, dented, leaking or spoiled on delivery.
 
-<damaged>: broken | broke | damaged | cracked | shattered | smashed | crushed | dented | bent | chipped
-  | scratched | scuffed | torn | ripped | busted | warped | melted | leaking | leaked | spilled
-  | squished | squashed | mangled | destroyed | ruined | punctured | snapped | split | creased
-  | crumpled | dinged | gouged | deformed | (banged | beat | beaten) up | in ~2 pieces | in shards
-  | spoiled | rotten | soaked | burst
-<damage>: damage | crack | cracks | dent | dents | chip | scratch | scratches | scuff | scuffs | tear
-  | tears | rip | rips | hole | holes | gouge | gouges | ding | dings | gash | crease | creases
-<unpack>: opened | opening | open | unpacked | unboxed | unwrapped | (took | pulled) ~2 out
+<smashed>: damaged | cracked | shattered | smashed | crushed | dented | chipped | squished
+  | squashed | mangled | busted | broken | (banged | beat | beaten) up
+  | in ~2 (pieces | bits | shards)
+<damaged>: <smashed> | broke | bent | scratched | scuffed | torn | ripped | warped | melted
+  | leaking | leaked | spilled | destroyed | ruined | punctured | snapped | split | creased
+  | crumpled | dinged | gouged | deformed | spoiled | rotten | soaked | burst | rusty | rusted
+  | (caved | bashed | pushed) in | mushed | flattened | scraped | dog eared | waterlogged | nicked
+<damage>: damage | crack | cracks | dent | dents | chip | scratch | scratches | scuff | scuffs
+  | tear | tears | rip | rips | hole | gouge | gouges | ding | dings | gash | crease | creases
+  | shards | rust
+<size>: big | huge | large | small | deep
+<is-damaged>: (<is> | its | <have> | there <is>) <adverbs>? <a>? <size>?
+<delivery>: arrived | arrives | arrival | delivered | delivery | showed up | turned up | received
+  | recieved | <on-arrival> | unboxed | unpacked | unwrapped | <unpack> ~2 <container> | brand new
+  | (got | came) <it>? (today | yesterday | in the mail)
+  | (poorly | badly | loosely) (packed | packaged)
+  | (poor | bad | terrible | no) (packaging | packing | padding | bubble wrap) | courier | ups
+  | fedex | the (box | carton | parcel) <seem> | got here | from the factory
 
-clear: <arrive> (<adverbs> | to (me | us) | today | yesterday | late and)? <damaged>
+clear: <arrive> (<adverbs> | to <me> | today | yesterday | late and)? <damaged>
   example: The mirror arrived completely shattered.
-clear: <arrive> ~3 with ~3 (<damaged> | <damage>) !(resistant | proof | protection | protector | for)
+clear: (arrived | came | delivered | showed up) ~3 with ~3 (<damaged> | <damage>)
   example: It came with a big dent in the door.
-clear: <arrive> in (a | an)? <adverb>? (terrible | poor | bad | horrible | awful | rough | damaged) (condition | shape | state)
+<bad>: terrible | poor | bad | horrible | awful | rough
+clear: <arrive> in <a>? <adverb>? <bad> (condition | shape)
   example: The book came in terrible condition.
 clear: (<damaged> | <damage>) ~4 <on-arrival>
   example: Two plates were cracked in transit.
-clear: <on-arrival> *7 (was | were | had | is | are) <adverbs>? (a | an)? (big | huge | large | small | deep)? (<damaged> | <damage>)
+clear: <on-arrival> *7 <is-damaged> (<damaged> | <damage>)
   example: When it arrived, the lid was cracked.
-clear: (received | recieved | sent (me | us)?) (it | them | this | mine | a | an | the ~1 | my ~1 | one | item | product)? <adverb>? (broken | damaged | cracked | shattered | dented | smashed | crushed | chipped | leaking)
+clear: <received> (<it> | <a> | <owner> ~1 | item | product)? <adverb>? (<smashed> | leaking)
   example: I received a cracked bowl.
-weak: (<arrive> | received | recieved) *8 (was | were | is | are | had | has | its) <adverbs>? (a | an)? (big | huge | large | small | deep)? (<damaged> | <damage>) !<soon>
-  example: It came today and the frame is bent.
-clear: <unpack> ~3 (to | and | only to) (find | found | discover+ | see | saw) ~5 (<damaged> | <damage>)
+<discover>: find | found | discover+ | see | saw
+clear: <unpack> ~3 (to | and | only to) <discover> ~5 (<damaged> | <damage>)
   example: I opened the box to find the glass smashed.
-weak: <unpack> ~2 <container> *7 (<damaged> | <damage> | shards)
-  example: Opened the package, glass shards everywhere.
-clear: (was | were) already (broken | cracked | damaged | shattered | dented | bent | chipped | torn | leaking) | (shipping | transit | freight) damage
+weak: <delivery> @12 (<damaged> | <damage>)
+  | came *8 <is-damaged> (<damaged> | <damage>)
+  example: It came today and the frame is bent.
+clear: <was> already (<smashed> | bent | torn | leaking | scratched | scuffed)
+  | (shipping | transit | freight) damage
   example: The handle was already cracked.
-clear: (leaked | spilled | leaking | exploded | burst) ~3 (in | inside | into | (all)? over | through | throughout) the ~1 (box | package | packaging | envelope | parcel | mailer)
+<leaked>: leaked | spilled | leaking | exploded | burst
+clear: <leaked> ~3 (in | inside | into | over) the ~1 <outer-box>
   example: The shampoo leaked all over the box.
-weak: (was | were) <adverbs>? (shattered | smashed | crushed | dented | chipped | damaged | cracked | squished | mangled | busted | broken | (banged | beat) up | in ~2 pieces)
+weak: <was> <adverbs>? <smashed>
+  | already had ~3 <damage> !<after-use>
+  | (shattered | broken) glass
   example: Half of the cookies were crushed.
-weak: ^ (damaged | shattered | dented | smashed | crushed) ($ | <product> | <container> | goods | glass) | ^ broken ($ | glass | jar | <container> | item | product)
+weak: ^ (damaged | shattered | dented | smashed | crushed) ($ | <product> | <container> | goods)
+  | ^ broken ($ | <container> | item | product)
   example: Damaged item.
-weak: <not> survive (the)? (shipping | trip | delivery | journey | transit | mail | post) | <not> (arrive | come | make it) ~1 (intact | in one piece) | (box | bag) of (crumbs | shards | broken)
+weak: <not> survive the? (shipping | trip | delivery | journey | transit | mail | post)
+  | <not> (arrive | come | make it) ~1 (intact | in one piece)
+  | (box | bag) ~4 of (crumbs | shards | broken)
   example: It did not survive shipping.
 
 // Damage that came later, or only to the outer box
 
-ignore-sentence: (<damaged> | <damage>) *8 but *7 (fine | intact | ok | okay | perfect | unharmed | undamaged | safe | unscathed | protected | not (damaged | broken | harmed))
+<intact>: fine | intact | ok | okay | perfect | unharmed | undamaged | safe | unscathed | protected
+  | not (damaged | broken | harmed)
+ignore-sentence: <outer-box> *8 (<damaged> | <damage>) *12 <intact>
+  | (<damaged> | <damage>) <outer-box> *12 <intact>
   example: The box arrived crushed but the lamp inside was fine.
-ignore-overlap: (was | were) <adverbs>? <damaged> (<soon> | in $ | by (my | the (dog | cat | kids))) | (i | we | he | she | heart | hair | skin | nails) (was | were) <adverbs>? <damaged>
+ignore-overlap: (<damaged> | <damage>) ~3 <after-use>
+  | <after-use> *6 (<damaged> | <damage>)
+  | <damaged> (in $ | by (my | the <pet>))
   example: It was broken within a week.
-ignore-overlap: <soon> ,? (it | they | the ~2) (was | were) <adverbs>? <damaged> | (come | comes | came) in ~2 pieces (that | which | and (you | is | are) | so | for | to) | broken (in $ | down | up into | english)
-  example: After a month the strap was broken.
-ignore-overlap: (come | comes) (in ~2 pieces | with ~3 (hole | holes | chip | tear)) | (drilled | drainage | mounting | screw | vent | air | drain) (hole | holes) | (came | arrived) in <count> (separate)? pieces ,? (and)? easy
-  example: It comes with drainage holes.
+<not-goods>: <human> | heart | hair | skin | nails | rules | promises
+ignore-overlap: <not-goods> <was> <adverbs>? <damaged>
+  | broken (down | up into | english)
+  | (seal | seals) ~4 (broken | torn | ripped)
+  example: I was crushed.
+ignore-overlap: (come | comes) in ~2 pieces
+  | <arrive> in <count> pieces *6 (assemble+ | easy | together)
+  | (drilled | drainage | mounting | screw | vent | air | drain) hole
+  | (memory | micro | sim) chip
+  | (<damage> | <damaged>) (resistant | proof | protection | protector)
+  example: It came with a drainage hole.

@@ -1,56 +1,114 @@
 // Counterfeit: the item is not from the brand that it was sold as.
-// "Fake" needs the product as its subject: a fake smell, plant or smile is something else.
 
-<forgery>: counterfeit | counterfeits | counterfit | conterfeit | knockoff | knockoffs | knock (off | offs)
-  | bootleg | bootlegged | pirated | forgery
-<imitation>: fake | fakes | imitation | replica | clone | phony | bogus | dupe
-<genuine>: genuine | authentic | legit | legitimate | oem
-<cheap>: cheap | chinese | total | complete | obvious | blatant | poor | bad | cheaply made | low quality
-  | convincing | good | definite | # percent
-<suspect>: think | believe | suspect | convinced | sure | certain | bet | guess | guessing | swear
+<forgery>: counterfeit | counterfeits | counterfit | conterfeit | knockoff | knockoffs | forgery
+  | knock (off | offs) | bootleg | bootlegged | pirated | fakes
+<imitation>: imitation | replica | clone | dupe | copy | copycat | reproduction | copies | replicas
+  | imitations | clones | phony | bogus | lookalike | look alike
+<genuine>: genuine | authentic | legit | legitimate
+<original>: real | original | official | oem | actual | true
+<cheap>: cheap | chinese | total | complete | obvious | blatant | poor | bad | cheaply made
+  | low quality | convincing | good | definite
+<a-cheap>: <a> | <a>? <cheap> <cheap>?
+<proves-to-be>: <is> | must be | (has | have) to be | turned out to be | <seem> (to be | like)?
+<it-is>: <product> <proves-to-be>? (<evidently> | <adverb>)?
+<brand-mark>: logo | brand name | hologram | branding | font | lettering | trademark
+<code>: (serial | batch | lot | authenticity | verification | qr | security) (number | code)
+  | serial
 
-clear: <product> (is | are | was | were | must be | (has | have) to be | turned out to be | <seem> (to be | like)?)? (<evidently> | <adverb>)? (a | an)? <cheap>? <cheap>? <forgery>
+clear: <it-is> <a-cheap>? <forgery>
+  | <it-is> <a> <cheap>? fake ($ | <product>)
   example: This is clearly a cheap knock-off.
-clear: <product> (is | are | was | were | must be | (has | have) to be | turned out to be)? (<evidently> | <adverb>)? ((a | an) <cheap>? (fake $ | fake <product>) | fakes)
-  example: It turned out to be a fake.
-clear: (<receive> | selling | sells | sold | shipping | sending) (a | an)? <cheap>? (<forgery> | fakes | fake ($ | one | <product> | version | copy))
+<sells>: <receive> | selling | sells | sold
+clear: (<receive> | selling | sells | sold | shipping | sending) <a-cheap>? <forgery>
+  | <sells> <a-cheap>? (fake | imitation) ($ | <product> | version | copy)
+  | (<evidently> | turned out to be) <a-cheap> (<forgery> | fake $)
   example: They sent me a fake.
-weak: <forgery> | fakes
-  example: Counterfeit, stay away.
-weak: (<product> | <evidently> | <suspect>) ~2 (<be> | <seem> like) (<evidently> | <adverb>)? (a | an)? <cheap>? <imitation> ($ | <product> | of | version | copy)
-  example: I suspect these cartridges are fake.
-weak: (its | theyre | <evidently> | <cheap> | a | possibly | possible | be) fake $ | ^ (a | <cheap>)? fake (<product> | brand | copy | version | merchandise | goods | alert)
-  example: Definitely fake.
-weak: ^ <adverb>? fake fake? fake? (. | ,) | (cheap | chinese | poor | bad) (imitation | copy | replica | clone) ($ | of the (real | original | genuine))
-  example: Fake! Do not buy.
-clear: not ~1 (a | an | the)? <genuine> !(leather | wood | taste | flavor | smell | scent | mexican | italian | chinese | indian | thai | feeling | sounding | looking)
+weak: <forgery> | ^ <adverb>? fake
+  | (<be> | <evidently> | <seem> | <cheap> | possibly | a) <adverb>? fake $
+  | (<receive> | bought | selling | sells | sold | <be>) <a>? fake
+  | fake (<product> | version | brand | label | logo)
+  | non genuine | inauthentic | unauthentic
+  example: Fake perfume, stay away.
+weak: (<it-is> | <receive>) <a-cheap>? <imitation> ($ | of the <original> | with)
+  | ^ just? <a> (imitation | replica) !of
+  | (chinese | illegal | unauthorized) <imitation>
+  | ^ a? cheap <imitation> $
+  example: It's a cheap copy.
+clear: <product> <is>? <evidently>? not <article>? <genuine>
   example: These are not genuine filters.
-weak: ^ (this | these | it | they) (is | are) not (a | an) real ~2 (<product> | brand | $)
-  example: This is not a real Acme charger.
-weak: not (a | an | the)? (real | actual) (thing | deal | brand | product | one | ones | $) | not (a | an | the)? (original | official) ($ | product | brand | <product> | part | parts)
+weak: not (be | <seem> (like | to be)?)? <article>? <genuine>
+  example: Can't be authentic.
+weak: not <article>? <original> (thing | deal | brand | product | item | one | ones | part | parts)
+  | not <article>? (original | official | oem) $
+  | not <a> (original | official | oem)
+  | (^ | <evidently>) not <a> real ~1 $
+  | (this | these | they | its | theyre) <is>? <evidently>? not <a>? real
   example: This is not the real thing.
-weak: (doubt+ | question+ | suspicious of | (not | no way) ~1 (think | believe | sure | convinced)? | wonder+ if | wondering whether) ~4 (<genuine> | authenticity | the real (thing | deal))
+<doubt>: doubt+ | question+ | suspicious | no way | not (think | believe | sure | convinced)
+  | wonder+ (if | whether)
+weak: <doubt> ~5 (<genuine> | authenticity | the real (thing | deal) | (its | <is>) <a>? real)
+  | <doubt> if ~4 <genuine>
   example: I doubt it's authentic.
-weak: (no way | not (think | believe)) (this | these | it | they | its) (is | are | was | were)? (a | an)? real | ^ (this | these | it | they) (is | are) not real
-  example: No way these are real.
-clear: (serial | batch | lot | authenticity | verification | qr) (number | code) *5 (invalid | fake | <not> (valid | match | exist | register | verify | recognized | recognised | check out | found))
+clear: <code> *5 (invalid | fake | <not> (valid | match | exist | register | verify | check out))
+  | <code> *5 <not> (recognized | recognised | found | in (their | the) (system | database))
   example: The serial number is invalid on the maker's site.
-clear: (failed | fails | <not> pass) ~3 (authenticity | authentication | verification | genuine) | (confirmed | verified | told me | said) *5 (<forgery> | (is | was | are | were | its) a? fake | not (one of)? theirs | not made by them | not (make | made) (it | this))
+clear: <unable> (verify | validate | recognize | authenticate) ~1 <code>
+  | (failed | fails | <not> pass) ~3 (authenticity | authentication | genuine)
+  | (confirmed | verified | told <me>) *5 (<forgery> | <be> a? fake | not (one of)? theirs)
+  | (confirmed | told <me> | said) *5 (not made by them | (not | never) (make | made) <it>)
   example: The maker confirmed that it was not one of theirs.
-weak: (logo | brand name | hologram | branding) ~4 (misspelled | misspelt | (spelled | spelt) (wrong | incorrectly) | wrong | different | off $ | backwards | missing) | (no | missing) (hologram | holographic | serial number)
+<reference-item>: <genuine> | the (real | original) (one | thing)
+weak: (compared | side by side | next to) *8 <reference-item> *8 (different | off | not)
+  | (not | never) (from | by) the (real | actual) (brand | company | manufacturer)
+  | unauthorized seller
+  example: Next to the real one, the weight is different.
+weak: <brand-mark> ~4 (misspelled | misspelt | (spelled | spelt) (wrong | incorrectly))
+  | <brand-mark> ~4 <be> <adverb>? (wrong | different | off $)
+  | (no | missing) (hologram | serial)
   example: The logo is misspelled on the box.
-weak: (pass+ | palm+) ~2 off as | slapped ~3 (label | logo | sticker) on | not (actually | really)? (made | manufactured) by | fake (capacity | label | logo | serial | hologram | packaging | branding)
+weak: (pass+ | palm+) ~2 off ~2 as !new
+  | <imitation> ~3 as (<genuine> | <original>)
+  | (slapped | stuck) ~3 (label | logo) on
+  | not (actually | really)? (made | manufactured) by
+  | (different | differs | nothing like) *5 (<genuine> | the real (one | ones | thing))
   example: A generic lamp passed off as the brand name.
 
-// Other senses, and counterfeits that the reviewer did not get
+// "Fake" and "real" said of something other than the product's origin
 
-ignore-overlap: (smell+ | scent | fragrance | taste+ | flavor | sound+ | color | colour | plant | plants | flowers | tree | lashes | tan | hair | wig | leather | fur | reviews | review | ratings) ~3 (<imitation> | not ~1 (real | <genuine>))
+<quality>: smell+ | scent | fragrance | taste+ | flavor | sweet | sweetener | sugar | sound+ | color
+  | colour | looking | look+ | feel+ | acting | accent | smile | effects | dialogue | artificial
+<simulated>: plant | plants | flower | flowers | tree | grass | lashes | eyelashes | nails | tan
+  | hair | wig | leather | fur | wood | suede | silk | wool | gold | silver | diamond | diamonds
+  | stone | pearls | blood | snow | pockets | pocket | money | bills | cheese | meat | vanilla
+  | review | reviews | ratings | news | name | mexican | italian | indian | thai | person | people
+ignore-overlap: fake ~1 (<quality> | <simulated>)
+  | (<quality> | <simulated>) ~3 fake !(<device> | product | item | one)
+  | (<very> | overly | kinda | more | he is | she is | hes | shes) fake
   example: The scent is obviously fake.
-ignore-overlap: (knock | knocks) off (the | of | a | one | two | my | your | #) | (to | i | you | will | would | can) knock off | counterfeit (money | bills | detector | pen)
+ignore-overlap: (<genuine> | real) ~1 (<quality> | <simulated>)
+  | feel (<genuine> | real)
+  | (<quality> | reviews) ~3 not? ~1 (<genuine> | real) $
+  | <quality> nothing like the real
+  | real (good | happy | sure | bad | comfortable)
+  example: It is not genuine leather.
+ignore-overlap: (feel+ | felt | scream+) ~5 (<forgery> | <imitation> | fake)
+  | dollar store <forgery>
+  example: The plastic feels like a cheap knockoff.
+ignore-overlap: knock off (the | of | a | one | two | my | your | #)
+  | counterfeit (money | bills | pen)
+  | (to | i | you | will | would | can) knock off
   example: I had to knock off a star.
-ignore-sentence: (<forgery> | fakes) *5 (out there | elsewhere | going around | floating around | on (ebay | the market | other sites)) | (lot | lots | many | plenty | tons | full) of? (cheap)? (<forgery> | fakes)
+
+// Counterfeits that the reviewer did not get, or chose
+
+<elsewhere>: out there | elsewhere | (going | floating) around | on (ebay | the market)
+ignore-sentence: <forgery> *5 <elsewhere>
+  | (lot | lots | many | plenty | tons | full) of? cheap? <forgery>
   example: There are many fakes out there.
-ignore-overlap: (than | for | instead of | with | over) (<article> | those | some | any)? <cheap>? <forgery> | (buy | try | tried | get) (<article> | those)? (<cheap> | cheaper)? <forgery> instead
+<alternative-to>: than | for | instead of | with | over | buy | try
+ignore-overlap: <alternative-to> (<determiner> | those)? <cheap>? ~1 <forgery>
   example: It is no better than the cheap knockoffs.
-weaken-sentence: (know | knew | aware | sure | yes | although | though | while | course) *6 (<forgery> | not ~2 <genuine>) | (<forgery> | <genuine>) *3 but *6 (great | fine | well | good | perfectly)
+weaken-sentence: (know | knew | aware | yes | course) *6 (<forgery> | not)
+  | (<forgery> | <genuine>) *3 but *6 (great | fine | well | good | perfectly)
+  | ebay | (could | can) not tell
   example: I knew it was a knockoff and I love it.

@@ -2,57 +2,122 @@
 
 <described>: described | advertised | pictured | shown | listed | stated | depicted | specified
   | promised | claimed | represented | labeled | labelled | indicated | portrayed | marketed
-<claims>: say | says | said | state+ | claim+ | show+ | promise+ | advertise+ | list+ | indicate+ | suggest+ | imply+
-<listing-reference>: (<article> | their | its | whats | what (is | was))? (in the | on the)? (product | stock | online | listing)? <listing>
-<attribute>: item | items | product | size | color | colour | model | version | scent | flavor | flavour
-  | style | edition | part | type | one | thing | book | shade | quantity | order | design | pattern
+<claims>: say | says | said | state+ | claim+ | show+ | promise+ | advertise+ | list+ | indicate+
+  | suggest+ | imply+ | (make | makes | made) ~2 (look | seem)
+<the-listing>: (the | its | their | what | whats | it | they | in | on) ~3 <listing> | <listing>
+  | ~3 (<described> | online)
+<attribute>: item | items | product | size | color | colour | model | version | scent | flavor
+  | flavour | style | edition | part | type | one | thing | book | shade | quantity | order | design
+  | pattern | brand
 <variant>: black | white | red | blue | green | pink | gray | grey | brown | navy | purple | yellow
   | beige | silver | gold | small | medium | large | xl | king | queen | twin | size #
-<material>: leather | wood | cotton | silk | wool | linen | steel | stainless | metal | silver | gold
-  | glass | ceramic | copper | brass | cashmere | bamboo | waterproof | organic
+<material>: leather | wood | cotton | silk | wool | linen | steel | stainless | metal | silver
+  | gold | glass | ceramic | copper | brass | cashmere | bamboo | waterproof | organic | oak
+<claim>: (<listing> | label | box | package | seller) ~1 <claims> !up
+  | (supposedly | supposed to be) ~2 (# | <material> | <variant>)
+  | (<described> | sold | billed) (as | to | at)
+  | (says | claims | states) ~2 (# | to be | <material> | <variant>)
+  | they (call <it> | claim | advertise)
+<lesser>: smaller | shorter | thinner | narrower | lighter | darker | less | fewer | slower | lower
+  | duller | cheaper | weaker | tinier | dimmer | older
+<resemble>: <seem> | smell+ | taste+ | sound+ | fit | work+
+<untrue>: misleading | deceiving | deceptive | inaccurate | incorrect | false | dishonest | untrue
+<in-fact>: <receive> | what (i | we) <receive> | mine | measures | measured | weighs | arrived
+  | came
 
 clear: not (at all | exactly | quite | even | really | work | perform | look)? as ~2 <described>
   example: The bag is not as described.
-clear: not (at all | exactly | quite)? (what | the (one | <attribute> | same ~1) (that | as)?) (is | was | were | i | we | they)? (<described> | ordered | in the <listing>)
+<requested>: <described> | ordered | bought | purchased | paid for
+<the-item>: what | whats | the <attribute> | the same ~1
+clear: not (at all | exactly | quite)? <the-item> ~2 <requested>
+  | not (what | the <attribute>) ~2 in the <listing>
   example: This is not what I ordered.
-clear: (nothing | not ~2 | not look ~2) like (<listing-reference> | (what | it) ~2 <described> | <described>)
+<far-from>: nowhere near | no where near | (not even | nothing) close to | far cry from
+clear: (nothing | nowhere near | <be> not !only ~2 | not <resemble> ~2) like <the-listing>
+  | ^ not (at all)? like <the-listing>
+  | no resemblance
+  | <far-from> (as ~3 as)? <the-listing>
+  | (way | well | far) (below | under | short of) <the-listing>
   example: It looks nothing like the photo.
-clear: <not> (match | matches | resemble | resembles | live up to) ~2 <listing-reference> | not the same (as | ~2 (as | in)) ~2 (<listing-reference> | <described>)
+clear: <not> (match | matches | resemble | resembles | live up to | reflect | meet) <the-listing>
+  | not the same ~2 (as | in) <the-listing>
+  | not true to <the-listing>
   example: The color doesn't match the listing.
-clear: (different | differs | differ) ~2 (from | than | to) (~3 (<described> | ordered) | ~3 <listing>)
+<different>: different | differs | differ | off | far
+clear: <different> ~2 (from | than | to) ~1 (<the-listing> | ~2 ordered)
   example: It is a different shade than the one shown.
-clear: (smaller | shorter | thinner | narrower | lighter | darker | less | fewer | slower | lower | duller | cheaper | weaker) ~3 than (~2 <described> | ~3 <listing>)
+clear: <lesser> ~3 than <the-listing>
   example: Much smaller than advertised.
-weak: (bigger | larger | longer | heavier | thicker | wider | brighter) ~2 than (~2 <described> | ~3 <listing>) | (looks | looked) ~2 (better | bigger | nicer | larger) (in the <listing> | online)
+<greater>: bigger | larger | longer | heavier | thicker | wider | brighter | looser
+weak: <greater> ~2 than <the-listing>
+  | <seem> ~2 (better | bigger | nicer | larger | thicker | different) ~2 (<listing> | online)
   example: It looked much nicer in the pictures.
-clear: (false | falsely | misleading | deceptive | inaccurate | deceiving | incorrect | dishonest) ~1 (advertising | advertised | marketing | claim | claims | labeling | <listing>) | bait and switch | misrepresent+ | mislabeled | mislabelled
+<presentation>: advertising | advertised | marketing | claim | claims | size | <listing>
+clear: (<untrue> | falsely) ~1 <presentation>
+  | bait and switch | misrepresent+ | mislabeled | mislabelled
   example: This is false advertising.
-clear: (<listing> | dimensions | measurements | size chart) ~3 <be> <adverbs>? (misleading | deceiving | deceptive | wrong | inaccurate | incorrect | false | a lie | not accurate | not correct)
+<stated-facts>: <listing> | dimensions | measurements | chart
+clear: <stated-facts> ~3 <be> <adverbs>? (<untrue> | wrong | off $ | a lie)
+  | <stated-facts> ~3 not (accurate | correct | true)
   example: The description is misleading.
 clear: <be> <adverbs>? misleading
   example: The name is a bit misleading.
-weak: misleading | deceptive | deceiving | misled | mislead | (<listing> | seller) (lies | lied)
+weak: misleading | deceptive | deceiving | misled | mislead
+  | (<listing> | seller) (lies | lied)
+  | (claim | claims | <listing>) ~4 <is> (a joke | a lie | lies | bogus | exaggerated)
+  | not (trust | believe | be fooled by) the <listing>
   example: Very misleading.
-clear: (<listing> | label | box | package) ~1 <claims> *10 (but | however | yet | actually | in reality) ,? ~4 (not | only | <be> | got | received | came | measures | weighs)
+<listing-says>: <listing> ~1 <claims> | (advertised | listed | marketed) (as | to | with | at)
+clear: <listing-says> *11 but ~4 (not | only | <be> | <in-fact>)
   example: The listing says steel but it is plastic.
-clear: (advertised | listed | described | sold | marketed | labeled | labelled | pictured | shown) (as | to | with | at) *11 (but | however | yet) ,? ~4 (not | only | <be> | got | received | came | measures)
-  example: Advertised as waterproof, but it is not.
-weak: (<claims> | supposed to be) ~2 (# | <material>) *7 (but | yet | actually | only) ,? ~3 (not | only | # | plastic | polyester | <be>)
-  example: Says 20 inches, measures only 16.
-weak: not ~4 as <described> | (despite | contrary to | unlike) (what)? ~2 <listing> | not (real | genuine | solid | actually | really | pure | # percent) <material> | <material> ,? (it | this) is not
+<label-says>: (label | tag) (says | reads)
+weak: <claim> *12 (<contrast> | <in-fact> | only | barely | more like | <label-says>)
+  | <claim> *10 (<is> <evidently>? not | no way | nope)
+  | <claim> ~4 , (it | they | this)? (<is> | its | tests | holds | fits)
+  | <claim> ~2 # ~2 , ~4 #
+  | in the <listing> *8 <in-fact>
+  | <seem> ~2 (in the <listing> | online) ,? but
+  example: Listed at 20 inches, measures 16.
+<per-listing>: the <listing> <claims> | (advertised | described | shown | pictured) in the <listing>
+weak: (not | no | lacks) ~6 <per-listing>
+  | not the ~3 (advertised | described | shown | pictured | promised | <reviewer> ordered)
+  example: It lacks the timer the listing promises.
+weak: not ~5 as (<described> | (it | they | the ~1) <claims>)
+  | (despite | contrary to | unlike) ~3 (<listing> | <described>)
+  | not (real | genuine | solid | actually | really | pure | # percent) <material>
   example: It is not real leather.
-clear: (<receive> | <arrive> (in | with)? | delivered) (a | an | the)? (completely | totally | entirely)? (wrong | incorrect | different) (<attribute> | <product>)
+<wrong>: wrong | incorrect
+clear: (<received> | <arrive> (in | with)? | got) <article>? <adverb>? <wrong> <attribute>
+  | <received> <article>? <adverb>? different (<attribute> | <product>)
   example: They shipped the wrong size.
-weak: ^ (wrong | incorrect) <attribute> | (wrong | incorrect) <attribute> (was)? (sent | delivered | shipped | received | arrived) | (sent | shipped | received | recieved) ~2 wrong
+weak: ^ <wrong> <attribute>
+  | <wrong> <attribute> was? (<received> | arrived)
+  | <received> ~2 wrong
+  | <received> !(a? fake) ~4 instead of
   example: Wrong item.
-weak: ordered *5 (but | and | ,) ~1 (received | recieved | got | (was | were) sent | sent) ~4 instead | ordered ~4 ,? but ~1 (received | recieved | got | (was | were) sent | sent)
+<substitute>: plastic | polyester | vinyl | particle
+weak: ordered ~5 ,? (but | and) ~2 (<received> | got) (the ~2 (one | version) | ~4 instead)
+  | ordered ~4 ,? but ~2 <receive> !(only | <count> | nothing | no | it)
+  | (ordered | paid for | expect+) ~2 <material> *4 <receive> ~3 <substitute>
+  | ordered <article>? <variant> *4 (<receive> | came | arrived) ~2 <variant>
   example: I ordered navy but received brown.
-weak: ordered (a | an | the)? <variant> *4 (received | recieved | got | sent | came | arrived) ~2 <variant> | (received | recieved | sent) ~4 instead of
-  example: Ordered a large, got a small.
 
 // The buyer's own mistake, and pleasant surprises
 
-ignore-sentence: (i | we) (accidentally | mistakenly | must have)? (ordered | bought | picked | chose | selected | got) the wrong | my (own)? (fault | mistake | bad | error) | (i | we) misread
+<selected>: ordered | bought | picked | chose
+ignore-sentence: <reviewer> (accidentally | mistakenly | must have)? <selected> the wrong
+  | my own? (fault | mistake | bad | error)
+  | <reviewer> misread | ive got the wrong
   example: Wrong size, but that was my mistake.
-weaken-sentence: even (better | nicer | prettier) | (better | nicer | prettier) (in person | than) | in a good way | pleasantly
+ignore-overlap: (exactly | just | works | was | is | arrived | came) as <described>
+  | sold as new
+  | <claims> ~1 (includes | comes with)
+  | (picture | image | photo) (quality | frame)
+  | <reviewer> (had | would have)? pictured
+  | <requested> <it> for $ | listed as used
+  example: It is smaller than I pictured.
+weaken-sentence: even (better | nicer | prettier)
+  | (better | nicer | prettier) (in person | than)
+  | in a good way | pleasantly
+  | but ~3 (love | like | perfect | great)
   example: It looks nothing like the photo, it is even better.

@@ -1,50 +1,102 @@
 // Review incentive: a reward is offered for a review, or the reviewer got the product for one.
 
 <money>: dollars # | # (dollars | dollar | bucks | usd | pounds | euros) | <count> (dollars | bucks)
-<reward>: <money> | gift (card | cards | certificate | voucher) | giftcard | voucher | coupon | cash | money
-  | refund | rebate | discount | credit | reward | freebie | bonus | paypal | compensation | incentive
-  | free !(shipping | delivery | returns | to) | cashback | extended warranty | gift
+<gift>: gift (card | cards | certificate) | giftcard | voucher | vouchers | coupon | coupons
+  | rebate | freebie | freebies | paypal | cashback | cash back | (discount | promo) code
+  | store credit | free !(shipping | delivery | returns | to | of | from) | bribe+ | reimburse+
+  | incentive
+<reward>: <gift> | <money> | cash | money | refund+ | discount | credit | reward | bonus | gift
+  | compensation | extended warranty
 <five-stars>: (five | #) (star | stars)
 <review>: review | reviews | reviewing | feedback | rating | ratings
-<good-review>: <five-stars> <review>? | (positive | good | glowing | favorable | favourable | great | perfect | top) <review>
-<post>: leave | leaves | leaving | left | write | writing | wrote | post+ | give | giving | gave | submit | submitting | rate+
-<retract>: change+ | remove+ | delete+ | update+ | revise+ | edit+ | raise+ | (take | taking | took) down
-<offer>: offer+ | promise+ | bribe+ | pay | pays | paying | paid
-<discounted>: free | no (cost | charge) | discount | discounted | reduced (price | cost | rate) | complimentary | sample | promotional
+<good-review>: <five-stars> <review>? | nice things
+  | (positive | good | glowing | favorable | favourable | great | perfect | top) <review>
+<post>: leave+ | left | write+ | wrote | post+ | <give> | submit | submitting | rate+ | say
+<retract>: change+ | remove+ | delete+ | update+ | revise+ | edit+ | raise+ | (take+ | took) down
+<retraction>: <retract> ~3 <review> | (take+ | took) ~3 <review> down
+<offer>: offer+ | promise+ | bribe+ | pay | pays | paying | paid <me> | hand+ out
+<in-exchange>: in (exchange | return) (for | of)
+<provided>: free | provided | no (cost | charge) | discount | discounted
+  | reduced (price | cost | rate) | complimentary | sample | promotional
 
 // Offers
 
-clear: <reward> ~4 (for | in (exchange | return) for) (<post>)? (a | an | my | your | the)? <good-review>
+clear: <reward> ~4 (for | <in-exchange>) <post>? <determiner>? <good-review>
+  | <good-review> ~1 <in-exchange> ~2 <reward>
   example: The card in the box offers $10 for five stars.
-clear: <offer> *7 (for | in (exchange | return) for) (<post>)? (a | an | my | your)? (<review> | <good-review>)
+clear: <offer> *7 (for | <in-exchange>) <post>? <determiner>? (<review> | <good-review>)
   example: They offer a second bottle for a review.
-clear: <reward> ~4 (for | in (exchange | return) for) (<post> ~2 | a) <review>
+clear: <reward> ~4 (for | <in-exchange>) (<post> ~2 | a) <review>
+  | <gift> ~3 for (writing this | posting)
   example: There is a coupon for leaving a review.
-clear: (<reward> | <offer>) *7 (if | when | once | after | provided) (i | you | we)? (would | will | just)? <post> ~3 (<review> | <five-stars>)
+<provided-that>: if | when | once | after | provided | as long as
+<condition>: only? <provided-that> (<reviewer> | you)? <do>? just?
+<inducement>: <gift> | <offer> | refund
+clear: <inducement> *8 <condition> (<post> | <send> | show+ | email+) ~5 (<review> | <five-stars>)
+  | <money> *4 if (<reviewer> | you) <post> ~3 (<review> | <five-stars>)
   example: You get a gift card if you leave a review.
-clear: (<reward> | <offer> | bribe+) *7 (if (i | you | we) (would | will)? | to) (<retract> ~3 <review> | take ~3 <review> down | <post> ~2 (<good-review> | <review>))
+clear: <inducement> *8 (<condition> | to) (<retraction> | <post> ~2 (<good-review> | <review>))
   example: The seller offered a refund if I deleted my review.
-clear: (<post> | <retract>) ~3 (<good-review> | <review>) *4 (to | and | for | in (exchange | return) for) ~3 (get | receive | claim | earn | send ~1 | give ~1 | for)? ~1 (<money> | gift card | free ~1 | voucher | rebate | coupon)
+<customers>: people | customers | buyers | anyone
+clear: (<offer> | reward+ | reimburses) ~1 <customers> (who | to) <post> ~2 <review>
+  | <review> *6 (pay | pays | paying | bribe+) (people | customers | buyers)
+  example: They reward people who leave a review.
+<claim-reward>: get | receive | claim | earn | <send> ~1 | <give> ~1 | refund ~1
+<write-review>: <post> ~3 (<good-review> | <review>) | <retraction> | (review | rate) (us | <it>)
+clear: <write-review> *6 <claim-reward> ~2 (<money> | <gift>)
+  | <post> ~1 <good-review> ~2 to <claim-reward> ~2 <reward>
+  | <offer> ~3 <reward> *8 (<good-review> | <retraction>)
   example: Leave five stars and get a free case.
-clear: (pay | pays | paying | buy | buys | buying | bribe+ | reward+ | compensate+) (people | customers | buyers | you | reviewers)? for? (<good-review> | reviews) | (paid | incentivized | bought | bribed) (for)? (<five-stars>)? (reviews | reviewers) | reviews (are | were) ~1 (paid | bought | incentivized)
+<to-obtain>: for | to (get | receive | claim) | <send> ~1
+clear: (<good-review> | this review) *6 <to-obtain> <determiner> <gift>
+  example: I am posting this review for the free refill.
+<leaflet>: card | note | insert | flyer | leaflet | postcard | slip
+<insert>: <leaflet> ~3 (<offer> | ask+ | say+ | says)
+clear: <insert> *10 (<reward> @10 (<review> | <five-stars>))
+  example: A note asks for a review and mentions a voucher.
+clear: (pay+ | buys | buying | bribe+ | rewards) (<customers> | you)? for? ~2 reviews
+  | (buy | buying | purchase) (a | my)? <good-review> ~2 with
+  | (paid | incentivized | bribed) for? <five-stars>? (reviews | reviewers)
+  | reviews <is> ~1 (paid | bought | incentivized | purchased)
   example: This company pays for reviews.
-weak: (ask+ | beg | begging | pressure+ | harass+ | pester+ | email+ | contact+) ~4 to <retract> ~3 <review> | (bribe+ | bribery) *8 (<review> | stars)
+weak: (ask+ | beg | begging | pressure+ | harass+ | pester+ | <contact>) ~4 to <retraction>
+  | (gift (card | cards) | voucher | vouchers | bribe+ | bribery) @10 (<review> | <five-stars>)
   example: They keep asking me to remove my review.
 
 // Disclosures
 
-clear: in (exchange | return) for *7 (<review> | opinion | opinions | thoughts | evaluation | assessment)
-  example: I got this in exchange for my honest opinion.
-clear: (<receive> | given | provided | offered | supplied | gifted | purchased) *6 <discounted> *5 (for | to) *7 (<review> | (honest | unbiased) opinion | evaluation | evaluate | testing | test)
+<opinion>: <review> | opinion | opinions | thoughts | evaluation | assessment
+<given>: <be> (sent | given | provided | offered | supplied | gifted)
+  | (sent | gave | offered) ~2 <me> | <seller> (provided | supplied | sent) | receive+ | provided by
+clear: <in-exchange> *7 <opinion>
+  example: The mug was mine in exchange for a few thoughts.
+<assess>: <opinion> | evaluate | test+
+clear: (<receive> | <given> | purchased) *6 <provided> *5 (for | to | so) *7 <assess>
   example: I received it at a discount to test and review.
-clear: (<be> (sent | given | provided | offered | supplied | gifted) | (sent | gave | provided | offered) (me | us) | received | provided by) *9 (to (test and | try and)? review | for ((a | an | my) (honest | unbiased | fair) | the (purpose | purposes) of ~3)? (<review> | evaluation)) !(my | the | of)
+<for-review>: to (test and | try and)? review !<owner> | for (review | evaluation)
+  | for *3 honest *2 <opinion>
+clear: <given> *9 <for-review>
   example: The maker sent me this unit to review.
-clear: (free | complimentary | advance | advanced) (review | reader | readers) (copy | sample | unit) | (received | given | sent | provided) ~2 review (copy | sample | unit) | (amazon | amazons | through | from | via | the | of) vine (program | programme | review | voice) | amazon vine
+clear: <provided> *5 (for | to) ~5 (honest | unbiased | fair | candid) *3 <opinion>
+  | (sample | discount) ~4 for (review | evaluation | testing)
+  | <review> <in-exchange> ~2 <provided>
+  example: Free sample for review.
+<advance>: free | complimentary | advance | advanced
+clear: <advance> (review | reader | readers) (copy | sample | unit)
+  | <given> ~2 review (copy | sample | unit)
+  | vine (program | programme | review | voice)
+  | amazon vine
   example: I was sent a review copy.
 
 // Denials and unrelated rewards
 
-ignore-following: (not | never) (been | being)? (get | got | receive | received | given | offered | paid | compensated | sponsored | asked) (this | these | it | a | an | any | anything | for | to | or | in) | (nobody | no one) (paid | offered | gave | asked) | (received | got) (no | nothing)
+<rewarded>: <get> | <receive> | given | offered | paid | compensated | sponsored | asked
+<object>: <it> | <a> | any | anything | for | to | or | in
+ignore-following: (not | never) (been | being)? <rewarded> <object>
+  | (nobody | no one | nor <auxiliary> i) <rewarded>
+  | <receive> (no | nothing)
   example: I did not get a discount for a review.
-ignore-overlap: (reason | reasons | enough | credit | deserves) ~1 for ~2 <five-stars> | (paid | pay) (full price | my own) *8 <review> | (money | <money>) ,? (i | id) ~2 <post>
-  example: I paid full price for my review unit.
+ignore-overlap: (reason | reasons | enough | credit | deserves) ~1 for ~2 <five-stars>
+  | (paid | pay) (full price | my own) *8 <review>
+  | pay+ attention
+  example: Pay attention to reviews.

@@ -1,120 +1,199 @@
 // Safety: fire, heat, electricity and explosions. Health and injuries are in safety_health.rules.
 // "Burn", "flame" and "smoke" never count alone: candles and grills are meant to do that.
 
-<catch>: catch | catches | catching | caught | catched
+<catch>: catch | catches | catching | caught
 <emit>: shoot | shoots | shooting | shot | throw | throws | throwing | threw | spit | spits | spat
-  | spitting | emit | emits | emitted | emitting | (give | gives | gave | giving | let) (off | out)
-<burnt>: burning | burnt | burned | scorched | melting | melted | hot | fried
+  | spitting | emit | emits | emitted | emitting | (<give> | let) (off | out)
+<burnt>: burned | burnt | scorched | charred | singed | melted | blackened
 <wiring>: plug | plugs | cord | cable | wire | wires | wiring | outlet | socket | prong | prongs
   | charger | adapter | port | connector | motor | insulation | power (supply | strip | brick)
-<property>: house | home | apartment | kitchen | garage | room | place | table | counter
-  | countertop | carpet | rug | couch | sofa | bed | mattress | sheets | desk | wall | floor
-  | nightstand | dresser | furniture | curtain | curtains | outlet | mantle | mantel
+<wires>: wire | wires | wiring | copper
+<property>: house | home | apartment | kitchen | garage | room | place | table | counter | bedding
+  | countertop | carpet | rug | couch | sofa | bed | mattress | sheets | comforter | desk | wall
+  | floor | nightstand | dresser | furniture | curtain | curtains | mantle | mantel | pillow
+<odor>: smell+ | smelt | odor | odour | stink+ | stench | reek+
 
 // Fire
 
-clear: <catch> (on | a)? fire | <catch> ~3 on fire | <catch> alight
+clear: <catch> (on | a)? fire | <catch> ~3 on fire | <catch> alight | set fire to
   example: The base caught on fire.
-clear: (burst+ | went up | goes up | erupt+ | engulfed | exploded | broke out) (in | into) (flame | flames | smoke | fire)
+clear: (burst+ | went up | goes up | erupt+ | engulfed) (in | into) (flame | flames | smoke | fire)
   example: It went up in flames on the counter.
-clear: (start+ | cause+ | sparked) (a | an)? (small | little | house | electrical | kitchen | huge)? (fire | fires) !(pit | in the (pit | fireplace | stove))
+clear: (<device> | almost | nearly | could have) ~1 (start+ | cause+ | sparked) <a> ~1 fire
   example: This charger started a fire.
-clear: (fire | burn | shock | electrical | electrocution | explosion) (hazard | hazards | hazzard | risk | danger | trap)
+weak: (start+ | cause+ | sparked) <a> ~1 fire !(pit | in the (pit | fireplace | stove))
+  | cause+ ~1 (fire | fires)
+  example: It will cause house fires.
+clear: (fire | burn | shock | electrical | electrocution | explosion) <hazard>
   example: A real fire hazard.
-clear: (risk | danger) of (fire | burns | shock | electrocution | explosion | injury)
+weak: (risk | danger) of (fire | burns | shock | electrocution | explosion | injury)
   example: There is a risk of fire with this plug.
-clear: (almost | nearly | could have | about) (burned | burnt | set) (down | ~3 (down | on fire | alight))
+clear: (almost | nearly | could have) (burned | burnt | set) ~3 (down | on fire | alight)
   example: It nearly burned my house down.
-weak: (burn+ | burnt) (down ~2 <property> | ~2 <property> down) | set ~3 (on fire | alight)
+weak: <burn> down ~2 <property> | <burn> ~2 <property> down
+  | set ~2 <property> (on fire | alight)
   example: This will burn your house down.
-weak: <be> <adverb>? on fire | ignited | the fire ~2 (burned | spread) | (house | electrical) fire | fire (department | brigade | extinguisher | crew | fighters)
+weak: <be> <adverb>? on fire
+  | (house | electrical | small) fire
+  | fire (department | brigade | extinguisher | crew | fighters)
+  | (put out | putting out) the fire
+  | the fire ~2 (burned | spread)
+  | (set | sets | setting) off ~2 (smoke | fire) (alarm | detector)
   example: The whole jar was on fire.
-clear: flames ~2 (<emit> | came | coming | come) (out | from) | <emit> out? (flames | fire | sparks | smoke from)
+weak: flames ~2 (<emit> | <come>) (out | from)
+  | <device> @4 flames
   example: Flames shot out of the back.
-weak: (flame | flames) ~3 (dangerously | out of control | (too | so | very | really | extremely) (high | big | large | tall))
+clear: <emit> out? (flames | fire | sparks | a spark)
+  example: It was spitting sparks.
+weak: (flame | flames) ~3 (dangerously | out of control | <very> (high | big | large | tall))
   example: The flame got way too high.
-weak: (scorched | singed | charred | (burned | burnt | melted) (a hole (in | through | into) | through)?) <determiner> ~1 <property>
+weak: <burnt> (through | into)? <owner> ~1 <property>
+  | <burnt> a hole
+  | (scorch | burn | char | singe) (mark | marks)
   example: It scorched my countertop.
-weak: (scorch | burn | char) (mark | marks) | (burned | burnt | melted) a hole
-  example: It left a scorch mark behind.
 
 // Sparks and smoke
 
-clear: (<begin> to? | <keep>) (spark+ | arc+ | smolder+ | smoulder+) | sparking | arcing
+<sparking>: sparking | arcing | smoldering | smouldering
+// What follows a verb without an object, unlike "sparked a debate".
+<intransitive>: !so <clause-boundary> | when | whenever | while | as | at | in | inside | on | from
+  | every | after | once | twice | like | overnight | regardless | again | near | out
+clear: (<begin> to? (spark | arc | smolder | smoulder) | <sparking>) &<intransitive>
+  | (<begin> | <keep>) <sparking>
+  | <product> <adverb>? (sparked | sparks | arced | arcs) &<intransitive>
   example: The cord began to spark.
-clear: <product> <adverb>? (sparked | sparks | arced | arcs) | sparks ~2 (flew | fly | flying | came | coming | shot | shooting)
-  example: The plug sparked when I pulled it out.
-weak: spark | sparks | sparked | blue flash
+weak: (sparks | sparked) (&<intransitive> | flew | <go> | <come> | <emit> | flying)
+  | (saw | big | huge | blue | there was) a? spark
+  | blue flash
   example: I saw a spark inside.
-clear: smoke ~3 (came | coming | come | comes | pour+ | billow+ | rising | rose) (out | from)
+<billow>: <come> | pour+ | billow+ | rising | rose
+clear: smoke ~3 <billow> (out of | from) ~2 (<device> | vents | back)
   example: Smoke was pouring out of the vents.
-clear: (<device> | it | thing) <adverb>? (<begin> to? (smoke | smoking) | (was | is) smoking !(hot | fast | good))
+clear: (<device> | it | thing) <adverb>? <begin> to? (smoke | smoking)
   example: The motor started smoking.
-weak: <begin> to? (smoke | smoking) | <device> <adverb>? (smoked | smokes) | (puff | cloud) of smoke | fill+ ~3 with smoke
-  example: Plugged it in and started smoking.
-clear: (smell+ | smelt | odor | odour | stink+ | stench | reek+) ~1 (of | like)? (<burnt> (plastic | rubber | wire | wires | wiring | electronics) | electrical)
+<smoke>: smoke !(alarm | detector | led) | smoked | smokes | smoking
+weak: <begin> to? (smoke | smoking)
+  | <be> smoking $
+  | (puff | cloud | wisp | wisps) of smoke
+  | smoke ~3 <billow> | fill+ ~3 with smoke
+  | <smoke> @8 (<device> | <wiring> | plugged | pop | popped | bang)
+  example: There was a bang and a lot of smoke.
+<synthetic>: plastic | rubber | <wires> | electronics
+clear: <odor> ~1 (of | like)? (<burnt> | burning | melting) <synthetic>
   example: It smells like burning plastic.
-weak: (burning | electrical) (plastic | rubber | electrical | wire)? (smell | odor | odour) | (smell+ | smelt) (like | of)? (something | it | its) (is | was)? (burning | on fire)
+weak: (burning | electrical) (plastic | rubber | electrical | wire)? (smell | odor | odour)
+  | <odor> (like | of)? (its | it is | something ~1)? (burning | on fire | electrical) $
+  | <odor> (burnt | smoke) @8 <device>
+  | <odor> something (hot | burning)
   example: There is a burning smell.
-weak: (smell+ | smelt) (smoke | gas | propane) | (gas | propane | fuel) (leak | leaks) | leak+ (gas | propane | fuel | acid) | carbon monoxide
+weak: <odor> (gas | propane)
+  | (gas | propane | fuel) (leak | leaks)
+  | carbon monoxide poisoning
+  | leak+ (gas | propane | fuel | acid | gasoline)
   example: The valve leaks propane.
 
 // Heat
 
 clear: overheat+ | over heat+
   example: It overheats within minutes.
-clear: (too | so) hot to (the? touch | hold | handle | pick up | wear | keep ~2 on) | (dangerously | scalding | scorching | alarmingly | frighteningly | scary) hot
-  example: The left cup got too hot to touch.
-clear: (so hot | hot enough) *5 (burn+ | burnt | melt+ | blister+ | scorch+ | smok+ | (can | could) (not | barely | hardly) even? (touch | hold | pick))
+clear: (too | to | so) hot to (the? touch | hold | handle | pick up | wear | keep ~2 on)
+  | <become> (dangerously | scalding | scorching | alarmingly | frighteningly | scary) hot
+  example: The lid was soon too hot to hold.
+<heat-effect>: <burn> | melt+ | blister+ | scorch+ | smoke+ | scare+ | unplug+ | fry | <become> soft
+  | warp+ | deform+ | hurt+ | painful | afraid
+  | (can | could) (not | barely | hardly) even? (touch | hold | pick)
+clear: <wiring> ~2 <become> <very> hot
+  example: The plug gets very hot.
+clear: (so (hot | warm) | hot enough) *6 <heat-effect>
   example: It gets so hot that I can't hold it.
-weak: (<become> | run | runs | ran) <adverb>? (extremely | insanely | burning | red | incredibly | crazy | unbearably | super | way too | very very | boiling) hot
+weak: (<become> | run | runs | ran) (<very> <very>? | burning | red | boiling | unbearably) hot
+  | (dangerously | scalding | scorching | burning) hot
+  | glow+ bright? (red | orange)
   example: The brick gets extremely hot.
-weak: glow+ (bright)? (red | orange)
-  example: The coils glowed red.
-clear: <wiring> ~3 (melted | melting | melts | scorched | charred | blackened | (burned | burnt) (up | through)?) | (melted | scorched | charred) <determiner>? ~1 <wiring>
+clear: <wiring> ~3 (melted | melting | melts | scorched | charred | blackened)
+  | (melted | scorched | charred) <determiner>? ~1 <wiring>
   example: The plug melted into the socket.
-weak: (plastic | housing | casing | handle | <device>) ~2 (melted | melting | melts | <begin> to melt)
+weak: (melt+ | <burnt> | fused | (turned | was) black | sizzle+ | crackling | scalding) @6 <wiring>
+  | <wiring> ~2 <become> ~2 hot
+  | (plastic | housing | casing | handle | <device>) ~3 melt+
   example: The housing started to melt.
 
 // Electricity
 
-clear: (electric | electrical) (shock | shocks | jolt) | electrocute+
+<shock>: shock | shocks | jolt | zap | tingle
+clear: (electric | electrical) <shock>
+  | electrocute+
   example: I got an electric shock from the frame.
-clear: (got | get | gave ~2 | gives ~2 | received | felt) (a | an) ~1 (shock | shocks | jolt | zap) ($ | when | from | every | each | off | while | if)
+clear: (<get> | <give> ~2 | received | felt) <a> ~1 <shock> &<intransitive>
   example: It gave my wife a nasty shock.
-clear: (<product> | <keep>) <adverb>? (shock+ | zap+) (me | you | us | him | her | my ~1) !(how | that | with | by | at) | (got | get | getting) (shocked | zapped) !(how | that | at)
+clear: (<device> | <keep>) <adverb>? (shock+ | zap+) (<me> | you | him | her | my ~1)
   example: The lamp zapped me twice.
-clear: (exposed | bare | live) (copper | electrical)? (wire | wires | wiring) | (wire | wires | wiring) ~3 (exposed | bare)
+weak: (<get> | been) (shocked | zapped)
+  | (shocks | shocked | zaps | zapped) (<me> | you | my)
+  | (<shock> | shocked | current | electricity) @8 touch+
+  example: I feel a current when I touch the case.
+weak: (exposed | exposing | bare | live) ~1 <wires>
+  | <wires> ~3 (exposed | bare)
   example: The wires are exposed at the base.
-weak: short circuit+ | shorted out? | (trip+ | blew | blows | blown | popped) ~3 (breaker | breakers | fuse | fuses | gfci)
+weak: short circuited | shorted out
+  | (trip+ | blew | blows | blown | popped) ~3 (breaker | breakers | fuse | fuses | gfci)
   example: It tripped the breaker.
 
 // Explosions
 
-clear: (<product> | glass | <container> | candle | lid | door | tire | dish | pot) <adverb>? (exploded | explodes | blew up | blows up | blew apart)
+<vessel>: glass | <container> | candle | lid | door | tire | dish | pot | pan | tank | mug | carafe
+<swollen>: swell+ | swollen | bulge+ | bloated | puffed | puffy | ballooned | expanded
+clear: (<product> | <vessel>) <adverb>? (exploded | explodes | blew up | blows up | blew apart)
   example: The glass door exploded.
-weak: explode+ | explosion | blew up
+weak: (exploded | explodes | exploding | blew up) &<intransitive>
+  | (small | loud | mini) explosion
   example: Exploded in my hand.
-clear: (battery | batteries | cell | cells | power bank) ~4 (swell+ | swollen | bulge+ | bloated | puffed | ballooned | expanded) | (swollen | bulging | bloated) (battery | batteries)
+clear: (battery | batteries | cell | cells | power bank) ~4 <swollen>
+  | <swollen> (battery | batteries)
   example: The battery swelled and split the case.
-weak: (glass | jar) ~2 (shattered | cracked | burst | broke) ~4 (while | when | as | during) ~3 (burning | lit | hot | cooking | heating | baking | use)
+<fractured>: shattered | cracked | burst | broke
+weak: <vessel> ~2 <fractured> ~4 (while | when | as) ~3 (burning | lit | hot)
+  | (shattered | burst) *8 (glass | shards) ~2 (flying | flew | everywhere) *4 (oven | stove | food)
+  | (shattered | burst) ~7 (on the stove | in the (oven | microwave) | in my (hand | hands | face))
+  | <vessel> ~1 burst (while | when | in)
+  | glass ~1 (flew | flying | went everywhere)
+  | (spontaneously | randomly) (shattered | burst | combusted)
   example: The jar cracked while it was burning.
 
 // Other senses
 
-ignore-overlap: spark+ ~2 (joy | interest | curiosity | imagination | creativity | conversation | conversations | debate | ideas | memories | romance)
-  example: It never really worked as a way to spark my interest.
-ignore-overlap: spark (plug | plugs | between | of) | sparking (water | wine | clean) | (lack+ | lost | missing | creative | romantic) ~2 spark
-  example: The spark plug is the wrong thread.
-ignore-overlap: (explode+ | explosion) (with | of) | (flavor | flavors | taste | head | brain | mind | popularity | market) ~2 (explode+ | explosion | blew up) | exploded (view | diagram)
-  example: It is hardly an explosion of flavor.
-ignore-overlap: (mouth | tongue | lips | throat) ~2 on fire | (overheat+ | hot) (protection | shutoff | sensor | warning)
+<inspiration>: joy | interest | curiosity | imagination | creativity | conversation | conversations
+  | debate | ideas | memories | romance | chemistry
+ignore-overlap: <sparking> (in | on)? ~2 <inspiration>
+  | <inspiration> *6 sparks | sparks *6 <inspiration>
+  example: There is no chemistry, though sparks flew once.
+<sensation>: flavor | flavors | taste | head | brain | mind | popularity
+ignore-overlap: <sensation> ~2 (explode+ | blew up)
+  example: My head nearly exploded.
+ignore-overlap: (mouth | tongue | lips | throat) ~2 on fire
+  | (wick | wood | logs) ~1 <catch> ~1 fire
   example: My mouth was on fire.
-ignore-overlap: (i | we | you | he | she | who | baby | dog) ~3 overheat+ | sparking joy
+ignore-overlap: overheat+ (protection | shutoff | shut off | sensor | circuit | alarm)
+  | (<human> | baby | dog | <make> me) ~3 overheat+
+  | <get> overheated and sweaty
   example: I overheat at night under any blanket.
-ignore-sentence: kindling | tinder | campfire | firewood | charcoal | ferro | flint | fire (starter | starters) | fireworks | (easy | easier | hard | great | good | perfect) (to | for) start+ a? (fire | fires)
+ignore-overlap: (shocked | shocks) <me>? (how | that | at | by | to (see | find | learn))
+  | <shock> when ~1 (saw | opened | looked | read)
+  | static (shock | shocks | electricity)
+  example: I got a shock when I saw the price.
+ignore-overlap: (<odor> | scent) like ~6 (on fire | overheat+)
+  | (when | while | once) (its | it is)? burning
+  example: It smells like a pine forest is on fire.
+ignore-overlap: (<device> | itself) ~5 (burned | burnt) out
+  example: The motor burned out.
+ignore-sentence: kindling | tinder | campfire | firewood | charcoal | ferro | flint | fireworks
+  | fire (starter | starters)
+  | (easy | easier | hard | great | good | perfect) (to | for) start+ a fire
   example: The kindling caught fire slowly.
-ignore-sentence: (soot | sooty | wick | wicks | smoker | brisket | incense) *12 (smoking | smoke) | (smoking | smoke) *12 (soot | sooty | wick | wicks | blow | blew | blown)
+<smoke-source>: soot | sooty | wick | wicks | candle | smoker | incense | blew
+ignore-sentence: <smoke-source> @14 (smoking | smoke | smokes)
   example: The wick is long, so it started smoking.
-weaken-sentence: (smell+ | scent) *6 (wood | fireplace) | (coffee | tea | soup | water | drink | drinks | food) *6 hot
-  example: It keeps my coffee scalding hot.
+weaken-sentence: (alarm | detector | extinguisher) *6 (saved | warned | alerted | woke | put out)
+  example: The alarm woke us when the stove caught fire.
+weaken-sentence: (coffee | tea | soup | water | drink | drinks | food | shower) @6 hot
+  example: The coffee comes out too hot to hold.

@@ -1,93 +1,184 @@
 // Safety: injuries, choking, illness and contamination. Fire and heat are in safety_fire.rules.
 
-<body-part>: hand | hands | finger | fingers | thumb | palm | wrist | arm | arms | leg | legs | foot
-  | feet | toe | ankle | knee | skin | scalp | face | forehead | cheek | neck | ear | ears | eye
-  | eyes | lip | lips | mouth | tongue | gums | head | back | chest | thigh | shin | paw | nose
-<person>: me | us | him | her | myself | himself | herself | yourself | someone | everyone
-  | <body-owner> (whole | entire | little | # (year | month) old)? (son | daughter | child | children | kid | kids | baby | toddler | wife | husband | family | dog | dogs | cat | cats | puppy | mom | mother | dad | grandson | granddaughter)
-<victim-part>: <body-owner> ~2 <body-part>
-<symptom>: rash | rashes | hives | blisters | welts | diarrhea | diarrhoea | seizure | seizures
-  | infection | food poisoning | palpitations | (allergic | skin | severe | bad) reaction
-  | (chemical | degree) (burn | burns) | stomach (cramps | pain | pains) | vomiting
-<contaminant>: mold | mould | maggots | worms | larvae | weevils | bugs | insects | cockroach | roach
-  | (rat | mouse) droppings | (metal | glass) (shard | shards | shavings | fragments | splinters)
-  | (piece | pieces | shard | shards | bit | bits | sliver | chunk) of (glass | metal | plastic | wire)
+<child>: son | daughter | child | children | kid | kids | baby | toddler | grandson | granddaughter
+  | (year | month) old | niece | nephew | infant
+<person>: <me> | him | her | myself | himself | herself | yourself | someone | somebody | everyone
+  | (<owner> | a) ~2 (<child> | <pet> | wife | husband | family | mom | mother | dad)
+<victim-part>: (<owner> | <count> | a | both) ~2 <body-part>
+<symptom>: rash | rashes | hives | welts | diarrhea | diarrhoea | seizure | seizures | vomiting
+  | food poisoning | palpitations | (allergic | skin | severe | bad) reaction | sores | tremors
+  | (red | itchy | painful) (bumps | patches | spots | blotches) | dermatitis | anaphylaxis
+  | (chemical | degree) (burn | burns) | stomach (cramps | pain | pains) | (eye | skin) infection
+<foreign-object>: mold | mould | maggots | worms | worm | larvae | weevils | bugs | insects | insect
+  | cockroach | roach | (rat | mouse) droppings | staple | dead (bug | fly | mouse)
+  | (metal | plastic) (shard | shards | shavings | fragments | splinters | flakes)
+<sliver>: piece | pieces | shard | shards | bit | bits | sliver | chunk
+<fragment>: <sliver> of ~1 (glass | metal | plastic)
+<food>: food | bit | bite | eat+ | ate | chew+ | swallow+ | drink+ | sauce | treats | kibble
+  | cereal | rice | flour | powder | formula | smoothie | soup | snack | eggs | dinner | meal
 
 // Declared danger
 
-clear: (safety | health | choking | strangulation | suffocation | tipping | tripping | laceration) (hazard | hazards | hazzard | risk | danger)
+clear: (safety | health | choking | strangulation | suffocation | tipping | tripping) <hazard>
   example: The eyes are a choking hazard.
-clear: (serious | major | huge | big | real) safety (issue | concern | problem | flaw | defect) | death trap | deathtrap | (accident | lawsuit | disaster | fire) waiting to happen
+clear: (serious | major | huge | big | real) safety (issue | concern | problem | flaw | defect)
+  | (accident | lawsuit | disaster | fire | injury) waiting to happen
   example: This ladder is an accident waiting to happen.
-clear: <product> (is | are | was | were | its)? (<adverbs> | downright | seriously)? (dangerous | unsafe | hazardous) !(to have | for my)
+clear: (<product> <is>? <adverbs>? | potentially) (unsafe | hazardous)
+  | <device> <is> <adverbs>? dangerous
   example: This heater is downright dangerous.
-weak: dangerous | unsafe | hazardous | dangerously | safety (issue | issues | concern | concerns | problem)
+weak: dangerous | unsafe | hazardous | dangerously | death trap | deathtrap | <a> hazard !warning
+  | hazard to
+  | safety (issue | issues | concern | concerns | problem | problems)
   example: Flimsy and dangerous.
-weak: not ~2 safe ($ | to | for (kids | children | babies | a | use | toddlers | dogs | pets | my) | at all | around) | not feel safe
+<for-use>: to (use | ride | eat | leave | wear) | for (a? <child> | <pet> | use | my) | at all
+weak: not ~2 safe ($ | <for-use>)
+  | not (safe for (toddlers | babies | pets) | feel safe)
   example: It is not safe for toddlers.
-clear: (<be> | got) (recalled | under recall) | (safety | product) recall | recall notice | cpsc | consumer product safety
+clear: (<be> | got) (recalled | under recall)
+  | (safety | product) recall | recall notice | (report+ | contact+) ~3 cpsc
+  | consumer product safety
   example: This model has been recalled.
+<threatens-to>: could | can | will | going to | almost | nearly
+weak: <threatens-to> have? (easily | seriously)? (kill+ | hurt) <person>
+  | (could have | almost | nearly) (been killed | lost <a> (eye | finger))
+  example: This could kill someone.
 
 // Injuries
 
-clear: (burned | burnt | scalded | blistered | singed) (<victim-part> | <person>)
+clear: (burned | burnt | scalded | singed) (<victim-part> | <person>)
   example: The steam scalded my wrist.
-weak: (burn | burns | burning) <victim-part> | (got | get | was) (badly)? (burnt | scalded) | (left | leaving | got | gave ~2) ~2 (burn | burns) (on | to)
-  example: It burns my scalp.
-clear: (sliced | gashed | slashed | lacerated | punctured) open? (<victim-part> | <person>) | cut (myself | himself | herself) | cut open? <body-owner> ~1 (finger | fingers | hand | thumb | palm | foot | lip | gums | mouth | tongue)
+weak: (burn | burns | burning | blistered) <victim-part>
+  | (<get> | was) badly? (burnt | scalded)
+  | (burn | burns | blister | blisters) on <victim-part> @8 (hot | heat | steam)
+  | (left | leaving | got | <give> ~2) ~2 (burn | burns) ($ | on | to)
+  | (boiling | scalding | hot (oil | water | coffee | soup)) ~4 <victim-part>
+  example: It sprayed boiling water on my arm.
+<extremity>: finger | fingers | hand | thumb | palm | foot | lip | gums | mouth | tongue
+clear: (sliced | gashed | slashed | lacerated | punctured) (open | into)? (<victim-part> | <person>)
+  | cut (myself | himself | herself)
+  | cut open? <owner> ~1 <extremity>
   example: The rim sliced my thumb.
-weak: (cut | cuts | stabbed | crushed | pinched | trapped) (<victim-part> | <person>) !(off | some) | (drew | draws | drawing) blood | <victim-part> ~2 (bleed | bleeding | bled)
+<cut>: cut | nicked | cuts | stabbed | crushed | trapped | slice
+weak: <cut> (<victim-part> | <me> | him | her) !(off | some)
+  | (drew | draws | drawing) blood
+  | (<body-part> | <human>) ~3 (bleed | bleeding | bled | bloody)
+  | (deep | nasty | bad) (cut | gash)
+  | (broke | broken | fractured | sprained) <victim-part>
   example: The buckle cut her leg.
-weak: (razor | dangerously) sharp (edge | edges | corner | corners | burr | burrs) | (sharp | jagged) (metal | plastic)? (edge | edges | shards | pieces | wire | wires) *6 (cut | hurt | injure | poke+ | stick+)
+<wound>: cut | hurt | injure | slice | poke+ | stab+
+weak: (sharp | jagged) *8 <wound> ~1 (<person> | you | <victim-part>)
+  | razor sharp (edge | edges | corner | corners | burr | burrs)
   example: It has sharp edges that could cut a child.
-clear: (needed | required | got | get | needing | requiring | ended up with) ~1 stitches | (ended up | landed ~2 | wound up | put ~2) (in | at) the (er | hospital | emergency | vet | vets)
+<clinic>: er | hospital | emergency | urgent care | vet | vets
+clear: (need+ | require+ | got | ended up with) ~1 stitches
+  | (needed | required) emergency? surgery
+  | (ended up | landed ~2 | wound up | put ~2) (in | at) the <clinic>
   example: I needed four stitches.
-weak: (trip | visit | went | go | rushed ~2 | took ~2 | take ~2 | sent ~2) to the? (er | hospital | emergency | urgent care | vet) | poison control
+weak: (trip | visit | went | go | rushed ~2 | took ~2 | take ~2 | sent ~2) to the? <clinic>
+  | paramedics | epipen | poison control | hospitalized | ambulance | concussion | vet bill
   example: We rushed him to the emergency vet.
-weak: injured | injure | injuring | (cause+ | serious) ~2 (injury | injuries) | (got | get | getting | been | was) (seriously | badly | really)? hurt
+weak: (<be> | <get> | nearly | almost) (seriously | badly | really)? (injured | hurt) $
+  | (injured | injure | injuring | bruised) (<person> | <victim-part>)
+  | and <human>? hurt (<person> | <owner> back)
+  | (cause+ | serious) ~2 (injury | injuries)
   example: Someone is going to get hurt.
-clear: (collapsed | gave way | gave out | buckled | tipped over | toppled) ~1 (under | underneath | beneath | on | onto | with) <person>
+<gave-way>: collapsed | gave (way | out) | buckled | tipped | toppled | flipped over
+<let-go>: <gave-way> | snapped | broke | failed | (came | popped) (undone | off | open | loose)
+  | unlatched | unbuckled | detached | fell | folded | slipped | shattered
+clear: <gave-way> ~1 (under | underneath | beneath | onto | (on | with) !<me>) <person>
   example: The chair collapsed under me.
-weak: (collapsed | gave way | buckled | snapped | broke | tipped | toppled | failed) *8 (i | he | she | son | daughter | baby | child) ~1 (fell | hit the (floor | ground))
+<fell>: fell | (hit | (ended up | landed) on) the (floor | ground)
+<resting>: standing | sitting | hanging
+<struck>: hit | hitting | struck | missed | missing | landed on
+weak: <let-go> *8 (<human> | <person>) ~1 <fell>
+  | <let-go> *6 (with <owner> <child> ~1 (in | on | inside) | (sending | throwing | threw) <me>)
+  | <let-go> *5 (on the (highway | freeway) | into traffic | while ~2 (driving | riding | climbing))
+  | <let-go> ~2 (while | when | as) (<human> | <person>) <was> <resting> (on | in)
+  | (<let-go> | flew) *5 <struck> (<person> | <victim-part>)
   example: The rung snapped and I fell.
-weak: (almost | nearly) (hit | killed | blinded | took out | crushed | strangled | suffocated) | (brake | brakes) ~1 failed | (flew | flying) (off | out) *5 (hit | face | eye)
+weak: (almost | nearly) (hit | (landed | fell) on | caused <a> (accident | crash | wreck))
+  | (almost | nearly) ( blinded | crushed | strangled | suffocated)
+  | (brake | brakes) ~1 (failed | gave out)
   example: The blade flew off and nearly hit me.
 
 // Choking
 
-clear: (choked | choking | gagged) on | (almost | nearly | <begin> to?) (choked | choking | choke)
+clear: (choked | choking) on
+  | (almost | nearly | <begin> to?) (choked | choking | choke)
   example: My toddler choked on a wheel.
-weak: (could | can | will) easily? (choke | swallow | be swallowed) | (stuck | lodged | caught) in <body-owner> ~1 (throat | windpipe) | (wrapped | tangled | caught) around <body-owner> ~1 neck
+weak: (could | can | will) easily? (choke | swallow | be swallowed)
+  | (<child> | <pet>) ~2 swallowed
+  | (stuck | lodged | caught) in <owner> ~1 (throat | windpipe)
+  | (wrapped | tangled | caught) around <owner> ~1 neck
+  | (<let-go> | loose | magnet | magnets | bead | beads) @10 (in (his | her | <owner> ~1) mouth)
   example: A piece got stuck in his throat.
 
 // Illness and contamination
 
-clear: (gave <person> | gives <person> | cause+ <person>? | developed | (broke | break | breaks) <person>? out (in | with) | ended up with | left <person> with) ~3 <symptom>
+<caused>: <give> <person> | cause+ | developed | (broke | break | breaks) ~3 out
+  | left <person> with
+clear: <caused> ~3 <symptom>
   example: It gave me an itchy rash.
-weak: (got | had | have | has | covered in) ~3 <symptom> | food poisoning | allergic reaction | (chemical | degree) (burn | burns) | salmonella
+weak: (got | <have> | covered in | ended up with) ~3 <symptom>
+  | <symptom> @6 after | food poisoning | allergic reaction
+  | (chemical | degree) (burn | burns)
+  | salmonella
   example: I had hives for a week.
-clear: (made | makes | making) <person> ~2 (violently | very | really | extremely | so) (sick | ill) | (made | makes) <person> (vomit | throw up) *3 (hours | night | days)
+clear: <make> <person> ~2 (violently | seriously | deathly) (sick | ill)
   example: These treats made my dog violently ill.
-weak: (made <person> | got | became | been) (both | all | very | really | so | violently)? (sick | ill) !(of | and tired) | (threw up | throwing up | vomited | vomiting) *4 (after | hours | night | days | blood)
+<fell-ill>: made <person> | got | became | been
+<vomited>: threw up | throwing up | vomited | vomiting
+weak: <fell-ill> <adverbs>? violently? (sick | ill) !(of | and tired)
+  | <was> (violently (sick | ill) | <adverbs>? (sick | ill) (after | for | all))
+  | <vomited> @8 (after | later | hours | night | days | blood | <pet>)
   example: We all got sick after eating it.
-weak: (face | lips | eyes | throat | tongue | eyelids) ~2 (swelled | swollen | closed up) | (trouble | difficulty) breathing | hair ~2 (fall | falling | fell) out
+weak: <victim-part> ~3 (burned | burnt | stung | itchy and | raw | cut open)
+  | <body-part> *4 (swelled | swollen | swelling | blistered | closed up | inflamed | <be> burning)
+  | broke out in
+  | (trouble | difficulty) breathing
+  | (could | can) not breathe | passed out
+  | (dizzy | nauseous) @6 (fumes | taking)
+  | (killed | killing) <owner> <pet>
+  | <pet> ~2 died | hair ~2 <fall> out
   example: My lips swelled up.
-clear: (found | discovered | contained | full of | crawling with | infested with | covered (in | with) | there (was | were)) ~3 <contaminant> (in | inside | on | growing | $)
+<found>: found | discovered | contained | full of | (crawling | infested) with | covered (in | with)
+  | there <was>
+clear: <found> ~3 <foreign-object> (in | inside | on | growing | $)
+  example: The bag was full of maggots.
+weak: (<foreign-object> | <fragment>) @8 <food>
+  | (bugs | insects | worms) ~1 crawling
+  | moldy | mouldy | maggots
+  | (mold | mould) ~2 (growing | inside | all over)
+  | (grew | grows | growing | had) ~1 (mold | mould)
   example: I found a shard of glass in the sauce.
-weak: moldy | mouldy | maggots | (mold | mould) ~2 (growing | inside | all over) | (grew | grows | growing | had) ~1 (mold | mould)
-  example: The bread was moldy.
-weak: toxic (fumes | chemicals | paint | material | materials) | <be> <adverb>? (toxic | poisonous) | (contains | positive for | levels of) (lead | arsenic | cadmium | asbestos) | lead paint
+weak: toxic (fumes | chemicals | paint | material | materials)
+  | <be> <adverb>? (toxic | poisonous)
+  | (contains | positive for | levels of) (lead | arsenic | cadmium | asbestos)
+  | lead paint | poisoned | sickened
   example: The paint tested positive for lead.
 
 // Other senses
 
-ignore-overlap: dangerously (close | good | delicious | addictive | addicting | tasty | easy | low) | (dangerous | hazardous) ~2 (waistline | diet | wallet | budget)
-  example: It came dangerously close to boring me.
-ignore-overlap: (dangerous | unsafe | hazardous) (mission | man | woman | world | game | idea | ideas | journey | place | people | territory | waters | job | neighborhood | advice | waste)
-  example: He takes on a dangerous mission.
-ignore-overlap: (dishwasher | microwave | oven | freezer | induction) safe | choked up | cut (myself | me) (some slack | off | a) | (software | app | game | firmware | code) *6 bugs
+<adventure>: mission | man | woman | world | game | idea | ideas | journey | place | people
+  | territory | waters | job | neighborhood | advice | waste
+ignore-overlap: dangerously (close | good | delicious | addictive | addicting | tasty | easy | low)
+  | (dangerous | hazardous) ~3 (waistline | diet | wallet | budget)
+  | (dangerous | unsafe) <adventure>
+  example: The fudge is dangerously good.
+ignore-overlap: (dishwasher | microwave | oven | freezer | induction) safe
+  | choked up
+  | cut (myself | me) (some slack | off | a)
+  | (software | app | game | firmware | code) *6 bugs
   example: It is not dishwasher safe.
-ignore-sentence: (dangerous | hazardous) *12 (addictive | addicting | delicious | stop eating | whole (bag | box))
+ignore-overlap: (scent | smell | fragrance | odor) ~4 (toxic | made me ~1 (sick | ill))
+  | laugh+ *5 choked
+  | made me sick (to | that | how)
+  example: The scent made me sick.
+ignore-sentence: dangerous @12 (addictive | addicting | delicious | stop eating | whole (bag | box))
   example: These are dangerous, I ate the whole bag.
-weaken-sentence: (help+ | heal+ | soothe+ | clear+ | relieve+ | cure+ | treat+) *10 (<symptom> | burn | cut) | (<symptom> | stitches | hospital | burned | burnt | cut) *14 (help+ | heal+ | soothe+ | cleared | relieve+ | cured)
+ignore-sentence: <symptom> *8 (not (help | cure | clear) | did nothing for)
+  example: I had a rash and this did not help.
+<remedied>: help+ | heal+ | soothe+ | clear+ | relieve+ | cure+ | treat | treating | kill+
+weaken-sentence: <remedied> @14 (<symptom> | <foreign-object> | stitches | hospital | <burn> | cut)
   example: I burned my hand cooking and this gel soothed it.

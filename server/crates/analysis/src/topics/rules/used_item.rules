@@ -1,46 +1,116 @@
 // Used item: sold as new, but opened, returned or worn before.
 
-<pre-owned>: used | opened | worn | refurbished | returned | repackaged | resealed | preowned
-  | pre owned | secondhand | (second | # nd) hand | open box
-<seal>: seal | seals | (shrink | plastic) (wrap | wrapping) | shrinkwrap | cellophane | foil | safety (tab | ring | band)
-<traces>: hair | hairs | fingerprints | finger prints | crumbs | food | grease | residue | stains
-  | dirt | earwax | ear wax | makeup | lipstick | smudges | grounds | lint | deodorant | sweat | mud
-<stranger>: (someone | somebody) (elses | else)? | someones | somebodys | (another | a previous | the previous | the last | a prior) (persons | person | customer | customers | buyer | buyers | owner | owners | user | users)
+<second-hand>: refurbished | refurb | repackaged | resealed | preowned | pre owned | secondhand
+  | (second | # nd) hand | open box | reused | previously (owned | used)
+<pre-owned>: <second-hand> | used | opened | worn | returned
+<seal>: seal | seals | (shrink | plastic) (wrap | wrapping) | shrinkwrap | cellophane | foil
+  | safety (tab | ring | band) | protective (film | plastic)
+<breached>: broken | open | opened | torn | cut | removed | missing | punctured | peeled | ripped
+  | slit | gone | pierced
+<traces>: hair | hairs | fingerprints | finger (prints | mark | marks) | crumbs | food | grease
+  | residue | stains | stain | dirt | earwax | ear wax | makeup | lipstick | smudges | grounds
+  | lint | deodorant | sweat | mud | fur | gunk | grime
+<newness>: <on-arrival> | arrived | (my | brand | supposedly | as | a) new | unboxed | already
+  | <unpack> ~2 <container>
+<stranger>: (someone | somebody) (elses | else)? | someones | somebodys | strangers
+  | (another | previous | last | prior) (persons | person | customer | customers | buyer | buyers)
+  | (another | previous | last | prior) (owner | owners | user | users)
+<personal-data>: name | account | data | photos | pictures | files | contacts | receipt | profile
 
-clear: <seal> ~4 (was | were | is | had been | has been | <arrive>)? <adverb>? (broken | open | opened | torn | cut | removed | missing | punctured | peeled | tampered | ripped)
+clear: <seal> (~4 (<is> | (had | has) ~1 been | <arrive>))? (<adverb> | half)? <breached>
   example: The seal was already open.
-clear: (broken | open | opened | torn | missing) (safety | security | factory | tamper | inner) <seal> | tampered with | <arrive> unsealed
+clear: <container> <was> <adverb>? (open | opened | unsealed) <on-arrival>
+  example: The bag was open on arrival.
+clear: <breached> (safety | security | factory | tamper | inner) <seal>
+  | <be> tampered with | <arrive> unsealed
   example: The bottle had been tampered with.
-weak: (was | were | <arrive>) not (even | factory)? sealed | (no | without a | broken) (safety | security | inner | protective)? seal | unsealed
+weak: (<was> | <arrive>) not (even | factory)? sealed
+  | <be> unsealed
+  | (no | without a | broken) (safety | security | inner | protective)? seal
   example: The jar was not sealed.
-clear: (<be> | <arrive> | <have> | <seem>) (already | previously | <evidently>) been? (used | opened | worn | open) ($ | before | by | when | <on-arrival>) | <evidently> been? (used | opened | worn) ($ | before | by)
+<earlier-use>: $ | before | already | previously | by <stranger> | <on-arrival>
+<used-before>: (used | opened | worn) <earlier-use>
+clear: (<be> | <arrive> | <have> | <seem>) (already | previously) been? (<used-before> | open $)
+  | <evidently> (<used-before> | been (used | opened | worn))
+  | had been <used-before>
   example: This had clearly been used before.
-clear: (had | has | have) (already | previously)? been (opened | worn | used | returned) ($ | before | already | previously | by <stranger>)
-  example: The box had been opened.
-clear: (<receive> | <arrive> | selling | sells) (a | an)? (<evidently> | previously | already)? <pre-owned> (<product> | copy | model | goods | merchandise | $) | (sent | sold | shipped) (me | us) (a | an)? <pre-owned>
+weak: (has | have | its | theyve) been <used-before> !until
+  | <was> (used | worn) before
+  | (think | sure | believe | suspect | swear) <product> <was> used $
+  | ^ (already | previously) <used-before>
+  | <evidently> <a>? <second-hand>
+  example: I think it was used.
+<supplied>: <receive> | <arrive> | selling | sells
+clear: <supplied> <a>? (<evidently> | previously)? used (<product> | copy | $)
+  | (sent | sold | shipped) <me> <a>? <pre-owned>
   example: They sent me a used unit.
-weak: (received | recieved | got) (a | an) <pre-owned> | <arrive> <adverb>? (open | dirty | filthy | stained) | <container> (was | were) <adverb>? (open | opened)
+clear: (<seem> like | think | suspect) <reviewer> ~1 <receive> <a> <pre-owned>
+  example: I think I got a refurbished one.
+weak: <receive> <a> <pre-owned>
+  | <arrive> <adverb>? (open | opened | dirty | filthy | stained)
+  | <container> <was> <adverb>? (open | opened)
   example: The package was open.
-weak: <seem> (<adverb> | like (it | they | its) ~2 | as (if | though) (it | they) ~2 | to (be | have been))? (used | pre owned | refurbished | repackaged | (second | # nd) hand | secondhand) ($ | before | already)
+<as-if>: <adverb> | like (it | they | its) ~2 | as (if | though) (it | they) ~2
+  | to (be | have been)
+clear: <product> (looked | seemed | appeared) <as-if>? (used | <second-hand>) $
+  example: It looked secondhand.
+weak: <seem> <as-if>? (used | <second-hand>) ($ | before | already)
+  | <seem> like (it | they) ~2 (worn | returned)
   example: It looks like it was used.
-weak: (<be> | <evidently>) (a | an)? (<evidently>)? (used | returned | refurbished | repackaged | open box) (<product> | copy | return) | <evidently> a (return | refurb) | ^ (used | opened | returned) (item | product | unit) | ^ (already | previously) (used | opened | worn) $
+clear: (<be> | <evidently>) <a> <evidently>? (returned | repackaged) (<product> | copy)
+  | customer return
+  example: It seems to be a returned unit.
+<tried-out>: tried | burned | lit | written in | filled | tested | washed | sampled | swatched
+weak: (<be> | <evidently>) <a>? <evidently>? <pre-owned> (<product> | copy)
+  | (had | has) been <tried-out> ($ | before | already)
+  | (<was> already | <have> already been) <tried-out> !out
+  | (<be> | <evidently>) a (return | refurb) $
+  | ^ (used | opened) (item | product | unit) $
   example: This is a returned item.
-clear: <pre-owned> ~3 (sold | passed off | selling ~1 | advertised | listed) as (brand)? new | (paid for | ordered | bought (it | this)? as? | sold as | listed as | supposed to be) (a | brand)? new *8 (<pre-owned> | refurb)
+<bought-as>: paid for | ordered | (bought | sold | listed) ~1 as | supposed to be
+clear: <pre-owned> ~3 (sold | passed off | selling ~1 | advertised | listed) as brand? new
+  | <bought-as> ~1 new *6 (<a> | <be>) <pre-owned>
   example: I paid for new and got a refurbished one.
-weak: (<be> | <evidently>) not (brand)? new $ | <pre-owned> ,? not new | retaped | re (taped | sealed | packaged) | resealed | repackaged | taped (back)? (shut | together | up) <on-arrival>
+clear: <evidently> not brand? new $
+  example: It was obviously not new.
+weak: <be> not brand? new $ | <pre-owned> ,? not new | retaped
+  | re (taped | sealed | packaged)
+  | (<be> | and) (resealed | repackaged)
+  | <container> <was> (torn | ripped | cut) open
+  | <container> *5 taped (back | shut)
   example: This was not new.
-clear: <stranger> ~1 (<traces> | return | returned | name | account | data | photos | files | contacts | used) | <stranger> (had | has)? (already | <evidently>)? (used | opened | worn | wore | returned) (it | them | this | these)
+<handled>: used | opened | worn | wore | returned | tried
+clear: <stranger> !who ~3 (<traces> | <personal-data> | return | returned | used)
+  | <stranger> <have>? (already | <evidently>)? <handled> <it>
+  | <stranger> <have>? already
   example: It had someone else's photos on it.
-weak: <traces> ~2 (already (in | on | inside) | <on-arrival>) | already (had | has) ~2 <traces> | <arrive> ~1 (with | covered in | full of) ~2 <traces>
+<soiled-with>: with | covered in | full of | had | has
+weak: (<traces> (in | on | inside | all over | stuck)) @8 <newness>
+  | <on-arrival> *4 there <is> ~2 <traces>
+  | already ~2 <personal-data>
+  | <personal-data> ~2 already (on | saved | in)
+  | (<newness> | came) *3 <soiled-with> ~2 <traces> !(tray | bowl | grade)
   example: It came with crumbs in the basket.
-weak: (signs | sign | evidence) of (previous | prior) (use | wear) | <arrive> ~2 signs of (use | wear) | already (registered | activated | redeemed | logged in | linked) | (half | partially | partly) (used | eaten)
+<personal-odor>: someone | somebody | cigarette | cigarettes | body odor | sweat
+weak: (signs | sign | evidence) of (previous | prior) (use | wear)
+  | <newness> *5 signs of (use | wear)
+  | already (registered | activated | redeemed | (logged | signed) in | linked | filled (in | out))
+  | (half | partially | partly) (used | eaten)
+  | (found | there was) a used
+  | (smell+ | smelt | reek+) (of | like) <personal-odor> @6 <newness>
   example: The code was already redeemed.
 
 // The reviewer's own use, and items bought as used
 
-ignore-overlap: (i | ive | we | weve | id | he | she | you) ~3 (used | opened | worn) | (used | worn) (to | for | as | in | on | with | daily | every)
+ignore-overlap: <human> <auxiliary>? already (used | opened | worn) &(<it> | , | daily)
+  | (used | worn) (to | for | as | in | on | with | daily | every | out)
   example: I have already used, washed and dried it.
-ignore-sentence: (bought | purchased | ordered | chose | buy | buying) (it | this | these | them | mine | a | the ~1)? (used | refurbished | renewed | open box | (second | # nd) hand) | warehouse deal
+<chose>: bought | purchased | ordered | chose | buy+
+ignore-sentence: <chose> (<it> | a | the)? (used | <second-hand>)
+  | warehouse deal | renewed | got a used ~1 for
   example: I bought it used and the box had been opened.
-ignore-overlap: <seal> ~4 (broken | torn | ripped) <soon> | (rubber | silicone | door | vacuum | airtight) seal | (easy | easily | hard | difficult) ~2 (open | opened | removed | cut | peeled)
+<ease>: easy | easily | hard | difficult | be | to
+ignore-overlap: <seal> ~4 <breached> <soon>
+  | (rubber | silicone | door | vacuum | airtight) seal
+  | <ease> ~1 (open | opened | removed | cut | peeled) !(<be> | $)
   example: The rubber seal is torn.

@@ -1,9 +1,10 @@
+use fairstar::services::rate_limits::delete_expired_counters;
 use reqwest::Method;
 use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::support::{ApiResponse, TestApp};
+use crate::support::*;
 
 async fn register_from(app: &TestApp, forwarded_for: &str) -> ApiResponse {
     let request = app
@@ -121,4 +122,39 @@ async fn the_registration_limit_resets_in_the_next_hour(pool: PgPool) {
         .await;
 
     assert_eq!(register_from(&app, "192.0.2.1").await.status, 200);
+}
+
+#[sqlx::test]
+async fn deleting_a_device_removes_its_data_and_keeps_the_prices(pool: PgPool) {
+    let (app, device) = TestApp::start_with_device(pool).await;
+    app.watch_product(&device, KETTLE).await;
+    app.observe_price(KETTLE, "39.99").await;
+    device.post("/events", json!({"name": "appOpened"})).await;
+
+    device.delete("/devices/me").await.expect_status(204);
+
+    let check_counters = "rate_limit_counters WHERE subject LIKE 'checks/%'";
+    for source in [
+        "devices",
+        "alerts",
+        "notifications",
+        "events",
+        check_counters,
+    ] {
+        assert_eq!(app.count_rows(source).await, 0, "{source}");
+    }
+    assert_eq!(app.count_rows("price_points").await, 1);
+}
+
+#[sqlx::test]
+async fn a_client_address_is_forgotten_after_its_hour(pool: PgPool) {
+    let (app, _) = TestApp::start_with_device(pool.clone()).await;
+
+    delete_expired_counters(&pool).await.unwrap();
+    assert_eq!(app.count_rows("rate_limit_counters").await, 1);
+    app.execute_sql("UPDATE rate_limit_counters SET window_end = now()")
+        .await;
+    delete_expired_counters(&pool).await.unwrap();
+
+    assert_eq!(app.count_rows("rate_limit_counters").await, 0);
 }

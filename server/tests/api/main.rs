@@ -1,8 +1,22 @@
 //! Tests of the HTTP API and the jobs. Each test has its own database, server and mock store.
 
+mod alerts;
+mod analysis_queue;
+mod check_requests;
+mod commands;
+mod database_outages;
 mod devices;
 mod events;
+mod images;
+mod notifications;
 mod openapi;
+mod price_schedule;
+mod prices;
 mod problems;
 mod reports;
+mod request_rate;
+mod review_pages;
+mod review_storage;
+mod store_failures;
 mod support;
+mod websocket;

@@ -3,6 +3,7 @@ use std::time::Duration;
 use clap::Parser;
 use fairstar::config::{ServerConfig, StorefrontConfig};
 use fairstar::jobs::analysis_worker::process_claim;
+use fairstar::jobs::listener::run_listener;
 use fairstar::jobs::price_checks::{CheckCounts, check_due_products, check_watched_products};
 use fairstar::routes::serve_api;
 use fairstar::services::analyses::claim_analysis;
@@ -16,7 +17,7 @@ use tokio::net::TcpListener;
 use tokio::time::{sleep, timeout};
 
 use super::store::MockStore;
-use super::{ApiClient, TestPage};
+use super::{ApiClient, TestPage, TestReview};
 
 pub const WAIT_TIMEOUT: Duration = Duration::from_secs(20);
 
@@ -96,6 +97,12 @@ impl TestApp {
         client
     }
 
+    /// Returns once the listener has subscribed, which is when it first wakes the worker.
+    pub async fn start_listener(&self) {
+        tokio::spawn(run_listener(self.state.clone()));
+        self.state.analysis_enqueued.notified().await;
+    }
+
     pub async fn run_pending_analyses(&self) {
         while let Some(claim) = claim_analysis(&self.state.pool).await.unwrap() {
             process_claim(&self.state, &claim).await;
@@ -143,6 +150,11 @@ impl TestApp {
         let new_count = store_reviews(&mut transaction, reviews).await.unwrap();
         transaction.commit().await.unwrap();
         new_count
+    }
+
+    pub async fn import_test_reviews(&self, product_id: &str, reviews: &[TestReview]) -> usize {
+        let imported = reviews.iter().map(|review| review.to_imported(product_id));
+        self.import_reviews(&Vec::from_iter(imported)).await
     }
 
     /// Imports `price` for each date from `first_age` to `last_age` days ago.

@@ -23,7 +23,8 @@ pub struct ApiResponse {
 
 impl ApiClient {
     pub fn new(base_url: String) -> Self {
-        let builder = reqwest::Client::builder().no_proxy();
+        // Loading root certificates is slow, and the tests use plain HTTP.
+        let builder = reqwest::Client::builder().no_proxy().tls_certs_only([]);
         Self {
             base_url,
             device_id: Uuid::new_v4(),
@@ -88,6 +89,11 @@ impl ApiClient {
 
     pub async fn list_notifications(&self) -> Value {
         self.get("/notifications").await.expect_status(200)
+    }
+
+    pub async fn acknowledge_notification(&self, notification: &Value) {
+        let path = format!("/notifications/{}", notification["id"].as_str().unwrap());
+        self.delete(&path).await.expect_status(204);
     }
 
     pub async fn set_push_token(&self, token: Option<&str>) {

@@ -4,7 +4,7 @@ mod page;
 mod socket;
 mod store;
 
-pub use app::{TestApp, wait_until};
+pub use app::{TestApp, WAIT_TIMEOUT, wait_until};
 pub use client::{ApiClient, ApiResponse};
 pub use page::{TestPage, TestReview, build_reviews, get_past_date};
 pub use socket::TestSocket;

@@ -3,6 +3,8 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
   testMatch: ['**/*.test.ts?(x)'],
+  // The first test of a file compiles the whole app when Jest's cache is empty.
+  testTimeout: 120_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   // Added to the preset's transforms, which omit .mjs files.

@@ -107,7 +107,6 @@ export function WatchlistScreen(): ReactElement {
       <FlatList
         {...scrollProps}
         ref={listRef}
-        testID="watchlist"
         data={alerts}
         keyExtractor={(alert) => alert.id}
         renderItem={({ item }) => <WatchlistRow alert={item} onEdit={editAlert} />}

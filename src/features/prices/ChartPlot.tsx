@@ -52,7 +52,6 @@ export function ChartPlot({ geometry, axis, references, width }: ChartPlotProps)
           strokeDasharray={GAP_DASH_PATTERN}
         />
         <Path
-          testID="priceLine"
           d={geometry.linePath}
           fill="none"
           stroke={colors.primary}

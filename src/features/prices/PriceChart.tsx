@@ -104,7 +104,6 @@ export function PriceChart({
 
   return (
     <View
-      testID="chart"
       onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
       style={layout.compactStack}
     >

@@ -14,7 +14,7 @@ use crate::{Marketplace, Page, ProductKey, UnreadableReason, page::classify_erro
 
 /// The name that a `User-agent` line must use to address this client.
 const AGENT_NAME: &str = "Fairstar";
-const CACHE_LIFETIME: Duration = Duration::from_secs(24 * 60 * 60);
+const CACHE_LIFETIME: Duration = Duration::from_hours(24);
 const MAX_ROBOTS_BYTES: usize = 512 * 1024;
 
 #[derive(Debug)]

@@ -4,6 +4,8 @@
 mod date;
 mod number;
 mod price;
+#[cfg(test)]
+mod tests;
 
 pub(crate) use date::parse_date;
 pub(crate) use number::{parse_count, parse_helpful_votes, parse_rating};

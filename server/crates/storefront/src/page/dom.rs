@@ -55,7 +55,7 @@ pub(super) fn extract_paragraphs(element: ElementRef, max_length: usize) -> Stri
 fn collect_text(element: ElementRef) -> String {
     let interface_selector = css!(
         "script, style, noscript, .aok-hidden, .a-hidden, .a-popover-preload, .a-expander-header, \
-         .a-icon-alt, .video-block, .cr-video-desktop, .cr-translated-review-content, #availability a"
+         .a-icon-alt, .video-block, .cr-video-desktop, .cr-translated-review-content, .availabilityHelpLink"
     );
     let mut text = String::new();
     let mut stack: Vec<_> = element.children().rev().collect();

@@ -15,12 +15,16 @@ static SIGN_IN_FORM: LazyLock<Regex> = compile_regex!(
 );
 // The error pages' links carry the HTTP status in every language; the titles cover the rest.
 static THROTTLED: LazyLock<Regex> = compile_regex!(
-    r"ref=cs_503_|(?i:<title[^>]*>\s*(?:503\b|sorry! something went wrong|service unavailable|tut uns leid))"
+    r"ref=cs_503_|(?i:<title[^>]*>\s*(?:503 - |sorry! something went wrong|service unavailable|tut uns leid))"
 );
+// The whole title must match, since a product can be named "404 Page Not Found Mug".
 static NOT_FOUND: LazyLock<Regex> = compile_regex!(concat!(
-    r"ref=cs_404_|/dogsofamazon|(?i:<title[^>]*>[^<]{0,40}(?:\b404\b|not found|nicht gefunden",
-    r"|introuvable|no encontrad|non trovata|não encontrada|não foi possível encontrar",
-    r"|niet gevonden|hittades inte|nie znaleziono|bulunamadı|غير موجودة|見つかりません))",
+    r"ref=cs_404_|(?i:<title[^>]*>\s*(?:amazon[a-z.]*[\s:|-]+)?(?:404[\s:-]+)?",
+    r"(?:(?:page |document )?not found|(?:seite|dokument) (?:wurde )?nicht gefunden",
+    r"|page introuvable|p[áa]gina (?:no encontrada|non trovata|não encontrada|niet gevonden)",
+    r"|documento no encontrado|impossibile trovare la pagina|não foi possível encontrar esta página",
+    r"|sidan hittades inte|nie znaleziono strony|sayfa bulunamadı|الصفحة غير موجودة",
+    r"|ページが見つかりません)\s*</title>)",
 ));
 
 /// Classifies a response body that has no product title. `None` means that no marker was found.

@@ -7,6 +7,7 @@ mod model;
 mod offer;
 mod product;
 mod ratings;
+mod regions;
 mod reviews;
 
 pub(crate) use error_page::classify_error_page;
@@ -27,17 +28,23 @@ pub fn parse_page(html: &str, marketplace: Marketplace) -> Page {
     if html.len() > MAX_PAGE_BYTES {
         return Page::Unreadable(UnreadableReason::TooLarge);
     }
-    let document = Html::parse_document(html);
-    let root = document.root_element();
-    // Reviews and titles can quote an error marker, so a page with a title is never an error page.
-    let Some(title) = product::extract_title(root) else {
-        return classify_error_page(html)
-            .unwrap_or(Page::Unreadable(UnreadableReason::UnknownLayout));
+    let Ok(regions) = regions::extract_regions(html) else {
+        return Page::Unreadable(UnreadableReason::TooLarge);
     };
-    if !html.contains("</html>") {
+    let document = Html::parse_document(&regions.html);
+    let root = document.root_element();
+    let title = product::extract_title(root);
+    // Reviews and titles can quote an error marker, so a page with a title is never an error page.
+    if title.is_none()
+        && let Some(page) = classify_error_page(html)
+    {
+        return page;
+    }
+    if regions.is_page_truncated {
         return Page::Unreadable(UnreadableReason::Truncated);
     }
-    let Some(product) = product::extract_product(root, title, marketplace) else {
+    let Some(product) = title.and_then(|title| product::extract_product(root, title, marketplace))
+    else {
         return Page::Unreadable(UnreadableReason::UnknownLayout);
     };
     let (reviews, skipped_review_count) = reviews::extract_reviews(root);

@@ -45,7 +45,7 @@ pub(super) fn extract_product(
 fn extract_id(root: ElementRef) -> Option<ProductId> {
     [
         css!("input#ASIN"),
-        css!("#twister input[name=ASIN], #rightCol input[name='ASIN.0']"),
+        css!("#twister input[name=ASIN], input[name='ASIN.0']"),
     ]
     .into_iter()
     .flat_map(|selector| root.select(selector))

@@ -1,0 +1,4 @@
+mod client;
+mod fixtures;
+mod links;
+mod page;

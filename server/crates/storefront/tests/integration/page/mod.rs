@@ -1,0 +1,4 @@
+mod classification;
+mod offers;
+mod product;
+mod reviews;

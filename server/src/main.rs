@@ -6,6 +6,15 @@ use fairstar::cli::Cli;
 use tracing::level_filters::LevelFilter;
 use tracing_subscriber::EnvFilter;
 
+const LIBRARY_LOG_DIRECTIVES: [&str; 4] = [
+    // Logs frame contents, which include the device ID, at its verbose levels.
+    "tungstenite=off",
+    // These report routine events, such as each misplaced tag in a page.
+    "html5ever=error",
+    "sqlx::postgres::notice=warn",
+    "tokio_cron_scheduler=warn",
+];
+
 #[tokio::main]
 async fn main() -> ExitCode {
     let cli = Cli::parse();
@@ -23,8 +32,7 @@ fn init_logging() {
     let mut filter = EnvFilter::builder()
         .with_default_directive(LevelFilter::INFO.into())
         .from_env_lossy();
-    // tungstenite logs frame contents, which include the device ID, at its verbose levels.
-    for directive in ["tungstenite=off", "sqlx::postgres::notice=warn"] {
+    for directive in LIBRARY_LOG_DIRECTIVES {
         filter = filter.add_directive(directive.parse().expect("the directive is valid"));
     }
     tracing_subscriber::fmt()

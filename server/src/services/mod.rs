@@ -6,6 +6,7 @@ pub mod devices;
 pub mod error;
 pub mod events;
 pub mod images;
+pub mod imports;
 pub mod ingestion;
 pub mod live_updates;
 pub mod money;

@@ -8,6 +8,7 @@ mod database_outages;
 mod devices;
 mod events;
 mod images;
+mod imports;
 mod notifications;
 mod openapi;
 mod price_schedule;

@@ -6,7 +6,7 @@ mod reviews;
 mod text;
 mod unix_time;
 
-pub use error::{ReadError, RowError};
+pub use error::{ReadError, RowError, quote_value};
 pub use prices::{
     DateOrder, DecimalSeparator, PriceFileError, PriceFormat, PriceOptions, PriceReader, PriceRow,
 };

@@ -1,4 +1,4 @@
-import type { Alert } from './types';
+import type { Alert } from '../../src/api/types';
 import { formatDecimal } from '../catalog/marketplaces';
 import { buildNotification } from './builders';
 import { recordPrice, summarizePrices } from './priceSummary';

@@ -1,7 +1,7 @@
 // Test data builders. Each returns a valid response object with `overrides` applied.
 import { v4 as createUuid } from 'uuid';
 
-import type { Alert, Notification, Product, Report, Review } from './types';
+import type { Alert, Notification, Product, Report, Review } from '../../src/api/types';
 import { getDateDaysAgo } from '../catalog/history';
 import { buildProductUrl } from '../catalog/marketplaces';
 import type { CannedReport } from './cannedReport';

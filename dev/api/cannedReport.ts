@@ -1,7 +1,15 @@
 import moment from 'moment';
 import { v4 as createUuid } from 'uuid';
 
-import type { Evidence, Flag, PricePoint, Product, RedFlag, Report, Review } from './types';
+import type {
+  Evidence,
+  Flag,
+  PricePoint,
+  Product,
+  RedFlag,
+  Report,
+  Review,
+} from '../../src/api/types';
 import { buildPriceHistory } from '../catalog/history';
 import { buildProductUrl, formatDecimal, MARKETPLACES } from '../catalog/marketplaces';
 import type { DemoProduct, DemoReview, ReviewKind } from '../catalog/types';

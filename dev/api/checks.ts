@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Analysis, Marketplace } from './types';
+import type { Analysis, Marketplace } from '../../src/api/types';
 import { BLOCKED_LISTING, RETIRED_VARIANT } from '../catalog/links';
 import { summarizePrices } from './priceSummary';
 import { type Check, type FakeState, findProduct } from './state';

@@ -1,6 +1,6 @@
 import { Hono } from 'hono';
 
-import type { Alert } from './types';
+import type { Alert } from '../../src/api/types';
 import { SPECIAL_LINKS } from '../catalog/links';
 import type { DemoLink } from '../catalog/types';
 import { runAlertJob, serializeAlert } from './alerts';

@@ -1,4 +1,4 @@
-import type { PricePoint, PriceSummary, Product } from './types';
+import type { PricePoint, PriceSummary, Product } from '../../src/api/types';
 import { getDateDaysAgo } from '../catalog/history';
 import { formatDecimal } from '../catalog/marketplaces';
 

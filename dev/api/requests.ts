@@ -1,7 +1,7 @@
 import type { Context } from 'hono';
 import { z } from 'zod';
 
-import type { Problem } from './types';
+import type { Problem } from '../../src/api/types';
 import { type FakeState, findLatestReadyCheck, findProduct, type ProductRecord } from './state';
 
 const PROBLEM_STATUSES = {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { ClientFrame, Notification, ServerFrame } from './types';
+import type { ClientFrame, Notification, ServerFrame } from '../../src/api/types';
 import type { FakeState, SocketListener } from './state';
 
 const POLICY_VIOLATION_CLOSE_CODE = 1008;

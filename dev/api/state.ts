@@ -1,4 +1,11 @@
-import type { Alert, Analysis, EventName, Notification, PricePoint, Product } from './types';
+import type {
+  Alert,
+  Analysis,
+  EventName,
+  Notification,
+  PricePoint,
+  Product,
+} from '../../src/api/types';
 import type { components } from '../../src/api/schema';
 import type { CannedReport } from './cannedReport';
 

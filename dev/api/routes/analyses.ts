@@ -1,7 +1,7 @@
 import type { Hono } from 'hono';
 import { z } from 'zod';
 
-import type { Marketplace } from '../types';
+import type { Marketplace } from '../../../src/api/types';
 import { parseLink } from '../../../src/lib/link';
 import { FAILING_SHORT_LINK_URL, SHORT_LINK } from '../../catalog/links';
 import { serializeCheck, startCheck } from '../checks';

@@ -1,7 +1,7 @@
 import type { Hono } from 'hono';
 import { z } from 'zod';
 
-import type { EventName } from '../types';
+import type { EventName } from '../../../src/api/types';
 import { getDeviceId, parseBody, ProblemError } from '../requests';
 import { broadcastFrame, closeDeviceSockets } from '../sockets';
 import type { Device, FakeState } from '../state';

@@ -1,7 +1,7 @@
 import type { Context, Hono } from 'hono';
 import { z } from 'zod';
 
-import type { Review, ReviewPage, ReviewSort } from '../types';
+import type { Review, ReviewPage, ReviewSort } from '../../../src/api/types';
 import { serializeCheck } from '../checks';
 import { selectRecentPoints } from '../priceSummary';
 import { findCheckedProduct, parseInput, ProblemError, requireCheckedProduct } from '../requests';

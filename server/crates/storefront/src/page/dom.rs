@@ -1,9 +1,28 @@
-//! Element lookup and text extraction.
+//! Tree building, element lookup and text extraction.
 
-use scraper::{ElementRef, Selector};
+use html5ever::{ParseOpts, tendril::TendrilSink};
+use scraper::{ElementRef, Html, HtmlTreeSink, Selector};
 
 /// The length limit, in characters, of text that is only parsed further, such as a price or date.
 pub(super) const MAX_LABEL_LENGTH: usize = 200;
+const MAX_NODE_COUNT: usize = 50_000;
+const MAX_DEPTH: usize = 100;
+
+/// Returns `None` as soon as the tree exceeds `MAX_NODE_COUNT` or `MAX_DEPTH`. The input size is
+/// no bound on the work, because HTML error recovery can create a quadratic number of elements.
+pub(super) fn build_tree(html: &str) -> Option<Html> {
+    let sink = HtmlTreeSink::new(Html::new_document());
+    let mut parser = html5ever::parse_document(sink, ParseOpts::default());
+    for chunk in html.split_inclusive('>') {
+        parser.process(chunk.into());
+        let document = parser.tokenizer.sink.sink.0.borrow();
+        let mut nodes = document.tree.nodes();
+        if nodes.len() > MAX_NODE_COUNT || nodes.next_back()?.ancestors().count() > MAX_DEPTH {
+            return None;
+        }
+    }
+    Some(parser.finish())
+}
 
 pub(super) fn find_first<'a>(scope: ElementRef<'a>, selector: &Selector) -> Option<ElementRef<'a>> {
     scope.select(selector).next()

@@ -15,7 +15,6 @@ pub use model::{
     Aspect, BlockReason, CustomersSay, Offer, OfferCondition, Page, Product, ProductPage, Review,
     StarHistogram, UnreadableReason,
 };
-use scraper::Html;
 
 use crate::Marketplace;
 
@@ -31,7 +30,9 @@ pub fn parse_page(html: &str, marketplace: Marketplace) -> Page {
     let Ok(regions) = regions::extract_regions(html) else {
         return Page::Unreadable(UnreadableReason::TooLarge);
     };
-    let document = Html::parse_document(&regions.html);
+    let Some(document) = dom::build_tree(&regions.html) else {
+        return Page::Unreadable(UnreadableReason::TooLarge);
+    };
     let root = document.root_element();
     let title = product::extract_title(root);
     // Reviews and titles can quote an error marker, so a page with a title is never an error page.
@@ -40,7 +41,7 @@ pub fn parse_page(html: &str, marketplace: Marketplace) -> Page {
     {
         return page;
     }
-    if regions.is_page_truncated {
+    if !regions.is_page_complete {
         return Page::Unreadable(UnreadableReason::Truncated);
     }
     let Some(product) = title.and_then(|title| product::extract_product(root, title, marketplace))

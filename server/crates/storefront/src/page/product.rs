@@ -41,11 +41,12 @@ pub(super) fn extract_product(
     })
 }
 
-/// Reads the purchase form, because the canonical link can name another variant.
+/// Reads the purchase form, else the variant or Kindle form. The canonical link can name another
+/// variant.
 fn extract_id(root: ElementRef) -> Option<ProductId> {
     [
         css!("input#ASIN"),
-        css!("#twister input[name=ASIN], input[name='ASIN.0']"),
+        css!("input[name=ASIN], input[name='ASIN.0']"),
     ]
     .into_iter()
     .flat_map(|selector| root.select(selector))

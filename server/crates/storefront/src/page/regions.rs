@@ -18,7 +18,7 @@ use lol_html::{
 const REGION_SELECTORS: [&str; 6] = [
     // Product
     "#productTitle, #ebooksProductTitle, #landingImage, #imgBlkFront, #ebooksImgBlkFront",
-    "#ASIN, #twister, input[name='ASIN.0'], #availability",
+    "#ASIN, #twister input[name=ASIN], input[name='ASIN.0'], #availability",
     // Offer
     "#desktop_buybox, #buybox, #apex_desktop, #corePriceDisplay_desktop_feature_div, \
      #corePrice_desktop, #price, #kindle-price, #tmm-grid-swatch-KINDLE",
@@ -30,8 +30,7 @@ const REGION_SELECTORS: [&str; 6] = [
     "#product-summary, [data-hook=cr-insights-widget-aspects]",
 ];
 
-/// Bounds the scanner's stack of open elements to a few thousand, where real pages nest about 40.
-/// Tree building takes quadratic time in that depth.
+/// Bounds the open elements and one tag's attributes to a few thousand. Real pages nest about 40.
 const MAX_SCANNER_MEMORY_BYTES: usize = 256 * 1024;
 
 static REGION: LazyLock<Selector> = LazyLock::new(|| {
@@ -44,25 +43,27 @@ static REGION: LazyLock<Selector> = LazyLock::new(|| {
 pub(super) struct Regions {
     /// The markup of the regions, concatenated in page order.
     pub html: String,
-    /// The root element has no end tag. Pages embed other `<html>` documents, so a search for
+    /// The root element has its end tag. Pages embed other `<html>` documents, so a search for
     /// `</html>` would accept some truncated pages.
-    pub is_page_truncated: bool,
+    pub is_page_complete: bool,
 }
 
-/// Fails if the page is nested too deeply.
+/// Fails if the page exceeds `MAX_SCANNER_MEMORY_BYTES`.
 pub(super) fn extract_regions(html: &str) -> Result<Regions, RewritingError> {
     let ranges = Rc::new(RefCell::new(Vec::new()));
-    let is_root_open = Rc::new(Cell::new(false));
+    let is_root_closed = Rc::new(Cell::new(false));
+    let mut is_root = true;
 
     let region_handlers = ElementContentHandlers::default()
         .element(|element: &mut Element| record_range(element, &ranges));
     let root_handlers = lol_html::element!("html", |element| {
-        if is_root_open.replace(true) {
+        if !std::mem::take(&mut is_root) {
             return Ok(());
         }
-        let is_root_open = Rc::clone(&is_root_open);
-        element.on_end_tag(end_tag!(move |_| {
-            is_root_open.set(false);
+        let is_root_closed = Rc::clone(&is_root_closed);
+        element.on_end_tag(end_tag!(move |end_tag| {
+            // The handler also runs when an ancestor's end tag closes the element.
+            is_root_closed.set(end_tag.name() == "html");
             Ok(())
         }))
     });
@@ -79,7 +80,7 @@ pub(super) fn extract_regions(html: &str) -> Result<Regions, RewritingError> {
 
     Ok(Regions {
         html: concatenate_ranges(html, &ranges.borrow()),
-        is_page_truncated: is_root_open.get(),
+        is_page_complete: is_root_closed.get(),
     })
 }
 

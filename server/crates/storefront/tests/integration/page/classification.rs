@@ -109,12 +109,27 @@ fn every_prefix_of_a_page_with_embedded_documents_is_truncated() {
     ));
 
     assert_eq!(parse_product_html(&html, Marketplace::Us).reviews.len(), 1);
-    for length in html.find("<head>").unwrap()..html.rfind("</html>").unwrap() {
+    for length in 0..html.rfind("</html>").unwrap() {
         let page = parse_page(&html[..length], Marketplace::Us);
         assert_eq!(
             page,
             Page::Unreadable(UnreadableReason::Truncated),
             "length {length}"
+        );
+    }
+}
+
+#[test]
+fn product_markup_without_a_closed_root_element_is_truncated() {
+    for html in [
+        format!("{TITLE}{ID_INPUT}"),
+        format!("<div><html>{TITLE}{ID_INPUT}</div>"),
+    ] {
+        let page = parse_page(&html, Marketplace::Us);
+        assert_eq!(
+            page,
+            Page::Unreadable(UnreadableReason::Truncated),
+            "{html}"
         );
     }
 }
@@ -129,12 +144,23 @@ fn oversized_page_is_refused() {
 }
 
 #[test]
-fn deeply_nested_page_is_refused() {
-    let html = build_product_page(&build_review("R1", &"<div>".repeat(100_000)));
-    assert_eq!(
-        parse_page(&html, Marketplace::Us),
-        Page::Unreadable(UnreadableReason::TooLarge)
-    );
+fn excessively_complex_markup_is_refused() {
+    // The parser reopens every unclosed `<b>` in each later paragraph.
+    let unclosed_tags: String = (0..2000)
+        .map(|index| format!("<p><b id={index}>x</p>"))
+        .collect();
+    for body in [
+        "<div>".repeat(100_000),
+        "<span>".repeat(200),
+        "<br>".repeat(60_000),
+        unclosed_tags,
+    ] {
+        let page = parse_page(
+            &build_product_page(&build_review("R1", &body)),
+            Marketplace::Us,
+        );
+        assert_eq!(page, Page::Unreadable(UnreadableReason::TooLarge));
+    }
 }
 
 #[test]

@@ -18,8 +18,9 @@ async function connectToDatabase(databaseUrl: string): Promise<Client> {
     return client;
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
+    const remedy = error instanceof DatabaseError ? 'correct' : 'start it, or set';
     throw new SetupError(
-      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${message || code}); start it, or set DATABASE_URL in .env.`,
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${message || code}); ${remedy} DATABASE_URL in .env.`,
     );
   }
 }

@@ -4,7 +4,14 @@ import { expect } from '@playwright/test';
 import openApi from '../../server/openapi.json';
 import { buildReviews } from '../../dev/catalog/history';
 import { buildProductUrl } from '../../dev/catalog/marketplaces';
-import { DAYPACK, DEMO_PRODUCTS, HEADPHONES } from '../../dev/catalog/products';
+import {
+  DAYPACK,
+  DEMO_PRODUCTS,
+  HEADPHONES,
+  KETTLE,
+  POWER_BANK,
+  VACUUM,
+} from '../../dev/catalog/products';
 import type { Analysis, Review } from '../../src/api/types';
 import { type ApiDevice, test } from './fixtures';
 
@@ -25,8 +32,18 @@ async function listAllReviews(device: ApiDevice, productId: string): Promise<Rev
   return reviews;
 }
 
+for (const [product, expectedVerdict] of [
+  [KETTLE, 'Recommended'],
+  [HEADPHONES, 'Solid'],
+  [VACUUM, 'Caution'],
+  [POWER_BANK, 'Avoid'],
+] as const) {
+  test(`the catalog shows the verdict ${expectedVerdict}`, async ({ device }) => {
+    expect((await device.checkProduct(product.productId)).verdict).toBe(expectedVerdict);
+  });
+}
+
 const COVERAGE: [string, (analysis: Analysis) => unknown, unknown[]][] = [
-  ['verdict', ({ verdict }) => verdict, schemas.Verdict.enum],
   ['verdict warning', ({ evidence }) => evidence.warnings, schemas.Warning.enum],
   ['red-flag topic', ({ redFlags }) => redFlags.map(({ topic }) => topic), schemas.Topic.enum],
   ['burst direction', ({ evidence }) => evidence.bursts.map(({ stars }) => stars), [1, 5]],

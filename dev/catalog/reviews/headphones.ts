@@ -134,7 +134,7 @@ export const HEADPHONE_REVIEWS: ReviewGroup[] = [
   },
   {
     kind: 'burst',
-    daysAgo: [301, 300],
+    daysAgo: [325, 324],
     lines: `
 5 | Excellent | Excellent product, fast shipping.
 5 | Wow | Top quality sound!!

@@ -42,9 +42,22 @@ export const VACUUM_REVIEWS: ReviewGroup[] = [
 1 | Used | Arrived with a dirty filter and scratches on the bumper. Obviously a used unit.
 2 | Incomplete | The remote was missing from the box and it's the only way to steer without the app.
 4 | Does ok | Keeps the dog hair down between real vacuumings.
+2 | Fell down the stairs | Twice. The drop sensor is decorative.
+1 | 3am | Started itself in the middle of the night and ate the bath mat. Returned.
 1 | Three weeks | It won't turn on anymore. I've had bananas last longer.
 2 | Scuffs the baseboards | Rams into everything at full speed. Black marks all down the hall.
 1 | Dead motor | The suction quit working but it still drives around, so it's a toy for the cat now.
+`,
+  },
+  {
+    kind: 'copied',
+    daysAgo: [560, 440],
+    lines: `
+5 | Life changing | This little robot cleans my whole house while I relax, strong suction and very quiet, totally worth the money.
+5 | Worth it | This little robot cleans my whole house while I relax, strong suction and very quiet, totally worth the price.
+5 | So quiet | This little robot cleans my whole apartment while I relax, strong suction and very quiet, totally worth the money.
+5 | Amazing robot | This smart robot cleans my whole house while I relax, strong suction and very quiet, totally worth the money!
+5 | Buy it | This little robot cleans my whole house while I work, strong suction and very quiet, totally worth the money.
 `,
   },
   {

@@ -1,4 +1,4 @@
--- Times in these tables are dates or whole hours. An exact time could be matched with
+-- A device's activity is recorded by date or whole hour. An exact time could be matched with
 -- analyses.created_at, which would link a device to the products that it checked.
 
 CREATE TYPE platform AS ENUM ('ios', 'android');

@@ -15,7 +15,8 @@ CREATE TABLE analyses (
     stage                analysis_stage DEFAULT 'fetchingProduct',
     error                analysis_error,
     review_count         integer NOT NULL DEFAULT 0,
-    result               jsonb,
+    -- json, not jsonb: the value is only read whole, which for json needs no conversion.
+    result               json,
     created_at           timestamptz NOT NULL DEFAULT now(),
     completed_at         timestamptz,
     deadline_at          timestamptz NOT NULL,
@@ -36,24 +37,15 @@ CREATE INDEX analyses_ready_by_requested_product
 CREATE INDEX analyses_ready_by_product
     ON analyses (marketplace, product_id, completed_at DESC) WHERE status = 'ready';
 
--- What an analysis found in one review. A review without flags and topics has no row.
-CREATE TABLE review_findings (
-    analysis_id uuid NOT NULL REFERENCES analyses ON DELETE CASCADE,
-    review_id   bigint NOT NULL,
-    findings    jsonb NOT NULL,
-    PRIMARY KEY (analysis_id, review_id)
-);
-
 -- Every page of every review list of an analysis, written once with the result. Reading a page
 -- costs the same at any depth and review count, and later reviews cannot shift it.
 CREATE TABLE review_pages (
-    analysis_id   uuid NOT NULL REFERENCES analyses ON DELETE CASCADE,
+    analysis_id uuid NOT NULL REFERENCES analyses ON DELETE CASCADE,
     -- The filter and the sort, such as 'unflagged/newest'.
-    list_key      text COLLATE "C" NOT NULL,
-    page_index    integer NOT NULL,
-    total_count   integer NOT NULL,
-    review_ids    bigint[] NOT NULL,
-    -- The votes at the time of the analysis, which decided the order; parallel to review_ids.
-    helpful_votes integer[] NOT NULL,
+    list_key    text COLLATE "C" NOT NULL,
+    page_index  integer NOT NULL,
+    total_count integer NOT NULL,
+    -- The reviews' IDs in list order, each with its votes, flags and topics.
+    entries     json NOT NULL,
     PRIMARY KEY (analysis_id, list_key, page_index)
 );

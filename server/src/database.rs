@@ -78,3 +78,8 @@ pub fn is_database_unavailable(error: &sqlx::Error) -> bool {
 pub fn convert_seconds(seconds: f64) -> Duration {
     Duration::from_secs_f64(seconds.max(0.0))
 }
+
+/// Builds one of the parallel arrays that a query passes to `unnest`.
+pub fn collect_column<'a, T, U>(rows: &'a [T], select: impl FnMut(&'a T) -> U) -> Vec<U> {
+    rows.iter().map(select).collect()
+}

@@ -2,14 +2,14 @@
 
 use std::cmp::Reverse;
 
-use analysis::{Flag, ReviewAssessment, ReviewTopic, Topic};
+use analysis::{Flag, ReviewAssessment, TextRange, Topic};
 use serde::{Deserialize, Serialize};
 use sqlx::PgTransaction;
-use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::analysis_input::AnalysedReview;
+use crate::database::collect_column;
 
 pub const PAGE_SIZE: usize = 50;
 
@@ -30,19 +30,6 @@ pub enum ReviewFilter {
     Topic(Topic),
 }
 
-impl ReviewFilter {
-    fn matches(self, assessment: &ReviewAssessment) -> bool {
-        let is_unflagged = assessment.flags.is_empty();
-        match self {
-            Self::All => true,
-            Self::Unflagged => is_unflagged,
-            Self::Topic(topic) => {
-                is_unflagged && assessment.topics.iter().any(|found| found.topic == topic)
-            }
-        }
-    }
-}
-
 /// The key is stored, so it uses the names of the API, which do not change.
 pub fn build_list_key(filter: ReviewFilter, sort: ReviewSort) -> String {
     let filter_name = match filter {
@@ -57,43 +44,39 @@ fn get_variant_name(variant: &impl Serialize) -> &'static str {
     serde_variant::to_variant_name(variant).expect("the value is an enum variant")
 }
 
-/// The stored form of a review's flags and topics.
-#[derive(Debug, Default, Serialize, Deserialize)]
+/// An item of the `entries` column: a review's ID and its values at the time of the analysis.
+#[derive(Debug, Serialize, Deserialize)]
 #[serde(rename_all = "camelCase")]
-pub struct Findings {
+pub struct PageEntry {
+    pub id: i64,
+    pub helpful_votes: i32,
+    #[serde(default, skip_serializing_if = "Vec::is_empty")]
     pub flags: Vec<Flag>,
+    #[serde(skip_serializing_if = "Option::is_none")]
     pub flag_reason: Option<String>,
-    pub topics: Vec<ReviewTopic>,
+    #[serde(default, skip_serializing_if = "Vec::is_empty")]
+    pub topics: Vec<Topic>,
+    #[serde(skip_serializing_if = "Option::is_none")]
+    pub matched_range: Option<TextRange>,
 }
 
-#[derive(Serialize)]
-struct FindingsRow {
-    review_id: i64,
-    findings: Findings,
-}
-
-#[derive(Serialize)]
 struct PageRow {
     list_key: String,
-    page_index: usize,
-    total_count: usize,
-    review_ids: Vec<i64>,
-    helpful_votes: Vec<i32>,
+    page_index: i32,
+    total_count: i32,
+    entries_json: String,
 }
 
-pub struct ReviewLists {
-    findings: Vec<FindingsRow>,
-    pages: Vec<PageRow>,
-}
+pub struct ReviewLists(Vec<PageRow>);
 
-type Entry = (AnalysedReview, ReviewAssessment);
+type AssessedReview = (AnalysedReview, ReviewAssessment);
 
 /// `assessments` is parallel to `reviews`. An empty list has no page.
 pub fn build_review_lists(
     reviews: Vec<AnalysedReview>,
     assessments: Vec<ReviewAssessment>,
 ) -> ReviewLists {
-    let mut entries: Vec<Entry> = std::iter::zip(reviews, assessments)
+    let mut reviews: Vec<AssessedReview> = std::iter::zip(reviews, assessments)
         .filter(|(_, assessment)| !assessment.is_duplicate)
         .collect();
     let mut filters = vec![ReviewFilter::All, ReviewFilter::Unflagged];
@@ -105,28 +88,16 @@ pub fn build_review_lists(
         ReviewSort::Newest,
         ReviewSort::LowestStars,
     ] {
-        sort_entries(&mut entries, sort);
+        sort_reviews(&mut reviews, sort);
         for filter in &filters {
-            pages.extend(split_into_pages(&entries, *filter, sort));
+            pages.extend(split_into_pages(&reviews, *filter, sort));
         }
     }
-    let findings = entries
-        .into_iter()
-        .filter(|(_, assessment)| !assessment.flags.is_empty() || !assessment.topics.is_empty())
-        .map(|(review, assessment)| FindingsRow {
-            review_id: review.id,
-            findings: Findings {
-                flags: assessment.flags,
-                flag_reason: assessment.flag_reason,
-                topics: assessment.topics,
-            },
-        })
-        .collect();
-    ReviewLists { findings, pages }
+    ReviewLists(pages)
 }
 
-fn sort_entries(entries: &mut [Entry], sort: ReviewSort) {
-    entries.sort_unstable_by_key(|(review, _)| {
+fn sort_reviews(reviews: &mut [AssessedReview], sort: ReviewSort) {
+    reviews.sort_unstable_by_key(|(review, _)| {
         let primary_key = match sort {
             ReviewSort::MostHelpful => -review.helpful_votes,
             ReviewSort::Newest => 0,
@@ -136,42 +107,60 @@ fn sort_entries(entries: &mut [Entry], sort: ReviewSort) {
     });
 }
 
-fn split_into_pages(entries: &[Entry], filter: ReviewFilter, sort: ReviewSort) -> Vec<PageRow> {
-    let reviews: Vec<_> = entries
+fn split_into_pages(
+    reviews: &[AssessedReview],
+    filter: ReviewFilter,
+    sort: ReviewSort,
+) -> Vec<PageRow> {
+    let entries: Vec<_> = reviews
         .iter()
-        .filter_map(|(review, assessment)| filter.matches(assessment).then_some(review))
+        .filter_map(|review| build_entry(review, filter))
         .collect();
-    let pages = reviews.chunks(PAGE_SIZE).enumerate();
-    pages
+    std::iter::zip(0.., entries.chunks(PAGE_SIZE))
         .map(|(page_index, page)| PageRow {
             list_key: build_list_key(filter, sort),
             page_index,
-            total_count: reviews.len(),
-            review_ids: page.iter().map(|review| review.id).collect(),
-            helpful_votes: page.iter().map(|review| review.helpful_votes).collect(),
+            total_count: entries.len() as i32,
+            entries_json: serde_json::to_string(page).expect("an entry is valid JSON"),
         })
         .collect()
+}
+
+/// Returns `None` if `filter` excludes the review.
+fn build_entry((review, assessment): &AssessedReview, filter: ReviewFilter) -> Option<PageEntry> {
+    let topics = &assessment.topics;
+    let matched_range = match filter {
+        ReviewFilter::All => None,
+        _ if !assessment.flags.is_empty() => return None,
+        ReviewFilter::Unflagged => None,
+        ReviewFilter::Topic(topic) => {
+            let mention = topics.iter().find(|mention| mention.topic == topic)?;
+            mention.matched_range
+        }
+    };
+    Some(PageEntry {
+        id: review.id,
+        helpful_votes: review.helpful_votes,
+        flags: assessment.flags.clone(),
+        flag_reason: assessment.flag_reason.clone(),
+        topics: topics.iter().map(|mention| mention.topic).collect(),
+        matched_range,
+    })
 }
 
 pub async fn store_review_lists(
     transaction: &mut PgTransaction<'_>,
     analysis_id: Uuid,
-    lists: &ReviewLists,
+    ReviewLists(pages): &ReviewLists,
 ) -> sqlx::Result<()> {
-    // The rows travel as JSON, because unnest cannot take arrays of arrays.
     sqlx::query!(
-        "WITH stored_findings AS (
-             INSERT INTO review_findings (analysis_id, review_id, findings)
-             SELECT $1, * FROM jsonb_to_recordset($2) AS finding (review_id bigint, findings jsonb)
-         )
-         INSERT INTO review_pages (
-             analysis_id, list_key, page_index, total_count, review_ids, helpful_votes)
-         SELECT $1, * FROM jsonb_to_recordset($3) AS page (
-             list_key text, page_index integer, total_count integer, review_ids bigint[],
-             helpful_votes integer[])",
+        "INSERT INTO review_pages (analysis_id, list_key, page_index, total_count, entries)
+         SELECT $1, * FROM unnest($2::text[], $3::integer[], $4::integer[], $5::text[]::json[])",
         analysis_id,
-        Json(&lists.findings) as _,
-        Json(&lists.pages) as _,
+        &collect_column(pages, |page| page.list_key.as_str()) as &[&str],
+        &collect_column(pages, |page| page.page_index),
+        &collect_column(pages, |page| page.total_count),
+        &collect_column(pages, |page| page.entries_json.as_str()) as &[&str],
     )
     .execute(&mut **transaction)
     .await?;

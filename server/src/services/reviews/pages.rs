@@ -1,5 +1,6 @@
 //! Reads one page of a stored review list.
 
+use std::collections::HashMap;
 use std::fmt;
 use std::str::FromStr;
 
@@ -12,7 +13,8 @@ use storefront::ProductKey;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::lists::{Findings, PAGE_SIZE, ReviewFilter, ReviewSort, build_list_key};
+use super::lists::{PAGE_SIZE, PageEntry, ReviewFilter, ReviewSort, build_list_key};
+use crate::database::collect_column;
 use crate::services::error::{ApiError, ApiResult};
 
 #[derive(Serialize, ToSchema)]
@@ -88,8 +90,8 @@ pub async fn read_review_page(
     let page_index = cursor.map_or(0, |cursor| cursor.page_index);
     let mut connection = pool.acquire().await?;
     let page = sqlx::query!(
-        r#"SELECT analysis.id, total_count AS "total_count?", review_ids AS "review_ids?",
-               helpful_votes AS "helpful_votes?"
+        r#"SELECT analysis.id, total_count AS "total_count?",
+               entries AS "entries?: Json<Vec<PageEntry>>"
            FROM (SELECT id FROM analyses
                  WHERE marketplace = $1 AND product_id = $2 AND status = 'ready'
                      AND id = coalesce($3, id)
@@ -114,64 +116,41 @@ pub async fn read_review_page(
         analysis_id: page.id,
         page_index: page_index + 1,
     });
-    let review_ids = page.review_ids.unwrap_or_default();
-    let helpful_votes = page.helpful_votes.unwrap_or_default();
+    let entries = page.entries.unwrap_or_default().0;
     Ok(ReviewPage {
         analysis_id: page.id,
         total_count,
-        reviews: load_reviews(
-            &mut connection,
-            page.id,
-            &review_ids,
-            &helpful_votes,
-            filter,
-        )
-        .await?,
+        reviews: load_page_reviews(&mut connection, entries).await?,
         next_cursor: next_cursor.map(|cursor| cursor.to_string()),
     })
 }
 
-async fn load_reviews(
+async fn load_page_reviews(
     connection: &mut PgConnection,
-    analysis_id: Uuid,
-    review_ids: &[i64],
-    helpful_votes: &[i32],
-    filter: ReviewFilter,
+    entries: Vec<PageEntry>,
 ) -> sqlx::Result<Vec<Review>> {
-    sqlx::query!(
-        r#"SELECT reviews.id, stars, date, title, text, entry.helpful_votes AS "helpful_votes!",
-               verified_purchase,
-               (SELECT findings FROM review_findings WHERE analysis_id = $1 AND review_id = entry.id)
-                   AS "findings: Json<Findings>"
-           FROM unnest($2::bigint[], $3::integer[]) WITH ORDINALITY
-               AS entry (id, helpful_votes, position)
-           JOIN reviews USING (id)
-           ORDER BY position"#,
-        analysis_id,
-        review_ids,
-        helpful_votes,
+    let rows = sqlx::query!(
+        "SELECT id, stars, date, title, text, verified_purchase FROM reviews WHERE id = ANY ($1)",
+        &collect_column(&entries, |entry| entry.id),
     )
-    .map(|row| {
-        let findings = row.findings.unwrap_or_default().0;
-        let mut topics = findings.topics.iter();
-        let matched_topic = match filter {
-            ReviewFilter::Topic(topic) => topics.find(|found| found.topic == topic),
-            _ => None,
-        };
-        Review {
+    .fetch_all(connection)
+    .await?;
+    let mut rows_by_id: HashMap<_, _> = rows.into_iter().map(|row| (row.id, row)).collect();
+    let reviews = entries.into_iter().filter_map(|entry| {
+        let row = rows_by_id.remove(&entry.id)?;
+        Some(Review {
             id: row.id.to_string(),
             stars: row.stars,
             date: row.date,
             title: row.title,
             text: row.text,
-            helpful_votes: row.helpful_votes,
+            helpful_votes: entry.helpful_votes,
             verified_purchase: row.verified_purchase,
-            matched_range: matched_topic.and_then(|found| found.matched_range),
-            topics: findings.topics.iter().map(|found| found.topic).collect(),
-            flags: findings.flags,
-            flag_reason: findings.flag_reason,
-        }
-    })
-    .fetch_all(connection)
-    .await
+            flags: entry.flags,
+            flag_reason: entry.flag_reason,
+            topics: entry.topics,
+            matched_range: entry.matched_range,
+        })
+    });
+    Ok(reviews.collect())
 }

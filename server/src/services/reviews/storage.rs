@@ -6,7 +6,7 @@ use sqlx::PgTransaction;
 use storefront::ProductKey;
 
 use super::deduplication::{KnownReviews, Origin, ReviewContent, ReviewDetails};
-use crate::database::AdvisoryLock;
+use crate::database::{AdvisoryLock, collect_column};
 use crate::services::products::split_keys;
 
 /// Products share this many locks, so a batch of any size stays within PostgreSQL's lock table.
@@ -92,10 +92,6 @@ pub async fn store_reviews(
     update_details(transaction, &updates).await?;
     mark_superseded(transaction, reviews, &contents).await?;
     Ok(insertions.len())
-}
-
-fn collect_column<'a, T, U>(rows: &'a [T], select: impl FnMut(&'a T) -> U) -> Vec<U> {
-    rows.iter().map(select).collect()
 }
 
 async fn lock_products(

@@ -16,6 +16,16 @@ const DAYS_AFTER_SHOPPER_CHECK: i32 = 90;
 pub const FIRST_RETRY_MINUTES: i32 = 2;
 const MAX_WATCHED_RETRY_MINUTES: i32 = 60;
 
+pub async fn list_due_marketplaces(pool: &PgPool) -> sqlx::Result<Vec<Marketplace>> {
+    sqlx::query!(
+        r#"SELECT DISTINCT marketplace AS "marketplace: Text<Marketplace>" FROM products
+           WHERE next_check_at <= now()"#,
+    )
+    .map(|row| row.marketplace.0)
+    .fetch_all(pool)
+    .await
+}
+
 /// Claims the most urgent due product of `marketplace`, unless its requests are paused.
 ///
 /// The claim schedules the retry, so a check that fails or whose instance dies needs no cleanup.

@@ -1,4 +1,4 @@
-use std::io::{Cursor, Write};
+use std::io::{Cursor, Read, Write};
 
 use chrono::NaiveDate;
 use flate2::{Compression, write::GzEncoder};
@@ -112,11 +112,31 @@ fn converts_markup_to_plain_text() {
 }
 
 #[test]
-fn counts_blank_lines_in_a_file_with_a_bom_and_crlf() {
+fn counts_blank_lines_after_a_bom_with_every_line_end() {
     let line = build_line(json!({}));
-    let file = format!("\u{feff}{line}\n  \n{}", line.trim_end()).replace('\n', "\r\n");
+    let file = format!("\u{feff}{line}\n  \n{}", line.trim_end());
 
-    assert_eq!(read_line_numbers(file), [1, 4]);
+    for line_end in ["\n", "\r\n", "\r"] {
+        assert_eq!(
+            read_line_numbers(file.replace('\n', line_end)),
+            [1, 4],
+            "{line_end:?}"
+        );
+    }
+}
+
+#[test]
+fn reads_a_crlf_that_spans_two_reads_as_one_line_end() {
+    let line = build_line(json!({}));
+    let first_part = Cursor::new(line.replace('\n', "\r"));
+    let source = first_part.chain(Cursor::new("\n")).chain(Cursor::new(line));
+
+    let rows = ReviewReader::new(source).unwrap();
+
+    assert_eq!(
+        Vec::from_iter(rows.map(|row| row.unwrap().line_number)),
+        [1, 2]
+    );
 }
 
 #[test]
@@ -233,7 +253,8 @@ proptest! {
     }
 
     #[test]
-    fn reads_the_row_after_an_arbitrary_line(bytes in any::<Vec<u8>>()) {
+    fn reads_the_row_after_an_arbitrary_line(mut bytes in any::<Vec<u8>>()) {
+        bytes.retain(|byte| *byte != b'\r');
         let line = build_line(json!({"text": "Last."}));
         let file = [line.as_bytes(), &bytes, b"\n", line.as_bytes()].concat();
         let line_count = file.iter().filter(|byte| **byte == b'\n').count();

@@ -1,12 +1,11 @@
 //! CSV records with exact line numbers and a bounded length.
 
-use std::io::{self, Read, Take};
+use std::io::{Read, Take};
 
 use csv::{ByteRecord, ReaderBuilder, StringRecord};
-use encoding_rs_io::DecodeReaderBytes;
 
 use crate::error::ReadError;
-use crate::text::{MAX_ROW_BYTES, decode_text};
+use crate::text::{MAX_ROW_BYTES, TextReader};
 
 /// A CSV row that has at least one non-blank field.
 pub struct Record {
@@ -22,22 +21,17 @@ impl Record {
 }
 
 pub struct Records<R> {
-    reader: csv::Reader<Take<LineFeedReader<R>>>,
+    reader: csv::Reader<Take<TextReader<R>>>,
     has_failed: bool,
 }
 
 impl<R: Read> Records<R> {
     pub fn new(source: R, delimiter: u8) -> Self {
-        let source = LineFeedReader {
-            source: decode_text(source),
-            is_after_carriage_return: false,
-            is_at_end: false,
-        };
         let reader = ReaderBuilder::new()
             .delimiter(delimiter)
             .has_headers(false)
             .flexible(true)
-            .from_reader(source.take(0));
+            .from_reader(TextReader::new(source).take(0));
         Self {
             reader,
             has_failed: false,
@@ -73,7 +67,7 @@ impl<R: Read> Records<R> {
 
     /// Counts back from the record's end, because csv's start position precedes skipped lines.
     fn compute_line_number(&self, fields: &ByteRecord) -> u64 {
-        let is_terminated = !self.reader.get_ref().get_ref().is_at_end;
+        let is_terminated = !self.reader.get_ref().get_ref().is_at_end();
         let line_feeds = fields.as_slice().iter().filter(|byte| **byte == b'\n');
         self.reader.position().line() - line_feeds.count() as u64 - u64::from(is_terminated)
     }
@@ -89,31 +83,5 @@ impl<R: Read> Iterator for Records<R> {
         let record = self.read_record();
         self.has_failed = record.is_err();
         record.transpose()
-    }
-}
-
-/// Decodes text and converts CRLF and CR to LF, the only line end that csv counts.
-struct LineFeedReader<R> {
-    source: DecodeReaderBytes<R, Vec<u8>>,
-    is_after_carriage_return: bool,
-    is_at_end: bool,
-}
-
-impl<R: Read> Read for LineFeedReader<R> {
-    fn read(&mut self, buffer: &mut [u8]) -> io::Result<usize> {
-        let mut output_length = 0;
-        while output_length == 0 && !self.is_at_end {
-            let input_length = self.source.read(buffer)?;
-            self.is_at_end = input_length == 0;
-            for index in 0..input_length {
-                let byte = buffer[index];
-                if byte != b'\n' || !self.is_after_carriage_return {
-                    buffer[output_length] = if byte == b'\r' { b'\n' } else { byte };
-                    output_length += 1;
-                }
-                self.is_after_carriage_return = byte == b'\r';
-            }
-        }
-        Ok(output_length)
     }
 }

@@ -8,7 +8,7 @@ use std::io::{self, BufRead, BufReader, ErrorKind, Read};
 use flate2::bufread::MultiGzDecoder;
 
 use crate::error::{ReadError, RowError};
-use crate::text::{MAX_ROW_BYTES, decode_text};
+use crate::text::{MAX_ROW_BYTES, TextReader};
 pub use row::ReviewRow;
 
 const BUFFER_BYTES: usize = 64 * 1024;
@@ -27,9 +27,9 @@ impl ReviewReader {
     pub fn new(source: impl Read + Send + 'static) -> io::Result<Self> {
         let mut source = BufReader::with_capacity(BUFFER_BYTES, source);
         let text: Box<dyn Read + Send> = if source.fill_buf()?.starts_with(&GZIP_MAGIC_NUMBER) {
-            Box::new(decode_text(MultiGzDecoder::new(source)))
+            Box::new(TextReader::new(MultiGzDecoder::new(source)))
         } else {
-            Box::new(decode_text(source))
+            Box::new(TextReader::new(source))
         };
         Ok(Self {
             source: BufReader::with_capacity(BUFFER_BYTES, text),

@@ -18,6 +18,7 @@ export async function launchWithHistory(titles) {
       imageUrl: null,
       score: 72,
       verdict: 'Solid',
+      hasWarning: false,
       price: '12.00',
       currency: 'USD',
     };

@@ -20,15 +20,23 @@ export interface EmptyStateProps {
 export function EmptyState(props: EmptyStateProps): ReactElement {
   const { icon, title, message, tone = 'primary', children } = props;
   const colors = useColors();
+  const softColor = colors[tones[tone].soft];
+  // An invitation is tinted as a whole. A problem is a plain card with a tinted icon.
+  const [panelColor, borderColor, tileColor] =
+    tone === 'primary'
+      ? [softColor, softColor, colors.surface]
+      : [colors.surface, colors.border, softColor];
   return (
-    <View style={[styles.panel, { backgroundColor: colors[tones[tone].soft] }]}>
-      <View style={[styles.iconTile, { backgroundColor: colors.surface }]}>
+    <View style={[styles.panel, { backgroundColor: panelColor, borderColor }]}>
+      <View style={[styles.iconTile, { backgroundColor: tileColor }]}>
         <Icon name={icon} size={32} color={tones[tone].text} />
       </View>
       <Text role="heading" variant="heading" style={layout.centeredText}>
         {title}
       </Text>
-      <Text style={layout.centeredText}>{message}</Text>
+      <Text color="textMuted" style={layout.centeredText}>
+        {message}
+      </Text>
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
@@ -41,6 +49,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xxl,
     borderRadius: radii.xl,
+    borderWidth: 1,
   },
   iconTile: { padding: spacing.lg, marginBottom: spacing.sm, borderRadius: radii.lg },
   actions: { minWidth: 190, maxWidth: '100%', gap: spacing.sm, marginTop: spacing.sm },

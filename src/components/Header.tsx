@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
   tabHeader: {
     ...layout.spreadRow,
     flexWrap: 'wrap',
+    alignContent: 'center',
     rowGap: 0,
     minHeight: 64,
     paddingHorizontal: spacing.lg,

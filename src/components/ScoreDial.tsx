@@ -35,35 +35,41 @@ function getDashOffset(score: number): number {
   return ARC_LENGTH * (1 - score / 100);
 }
 
-export function ScoreDial({ score, tone }: DialProps & { score: number }): ReactElement {
+export function ScoreDial({ score, tone }: DialProps): ReactElement {
   const colors = useColors();
   const animatedScore = useSharedValue(0);
   useEffect(() => {
     const timing = { duration: durations.slow, easing: Easing.out(Easing.cubic) };
     // The delay lets the screen transition finish first.
-    animatedScore.set(withDelay(durations.medium, withTiming(score, timing)));
+    animatedScore.set(withDelay(durations.medium, withTiming(score ?? 0, timing)));
   }, [animatedScore, score]);
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: getDashOffset(animatedScore.get()),
   }));
 
   return (
-    <View accessible role="img" aria-label={`Trust score ${score} out of 100`}>
+    <View
+      accessible
+      role="img"
+      aria-label={score === null ? 'No score' : `Trust score ${score} out of 100`}
+    >
       <Svg width={LARGE_SIZE} height={LARGE_SIZE * 0.9} viewBox="0 0 100 90">
         <Path {...ARC_PROPS} stroke={colors.surfaceMuted} />
-        <AnimatedPath
-          {...ARC_PROPS}
-          stroke={colors[tones[tone].graphic]}
-          strokeDasharray={DASH_PATTERN}
-          animatedProps={animatedProps}
-        />
+        {score !== null && (
+          <AnimatedPath
+            {...ARC_PROPS}
+            stroke={colors[tones[tone].graphic]}
+            strokeDasharray={DASH_PATTERN}
+            animatedProps={animatedProps}
+          />
+        )}
       </Svg>
       <View style={styles.largeLabels}>
         <Text variant="display" allowFontScaling={false} style={styles.largeScore}>
-          {score}
+          {score ?? '–'}
         </Text>
         <Text variant="footnote" color="textMuted" allowFontScaling={false}>
-          out of 100
+          {score === null ? 'no score' : 'out of 100'}
         </Text>
       </View>
     </View>

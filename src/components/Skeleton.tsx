@@ -46,6 +46,6 @@ interface SkeletonBlockProps {
 
 export function SkeletonBlock(props: SkeletonBlockProps): ReactElement {
   const { width = '100%', height = 12, radius = radii.sm } = props;
-  const { surfaceMuted } = useColors();
-  return <View style={{ width, height, borderRadius: radius, backgroundColor: surfaceMuted }} />;
+  const { border } = useColors();
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: border }} />;
 }

@@ -6,6 +6,8 @@ import { buildStepPath } from '../lib/stepLine';
 import { useColors } from '../theme/ThemeContext';
 
 const STROKE_WIDTH = 1.75;
+/** The rest of the height is the shaded area under the lowest price. */
+const LINE_HEIGHT_SHARE = 0.8;
 
 interface SparklineProps {
   points: { date: string; price: string }[];
@@ -32,13 +34,15 @@ export function Sparkline({ points, width, height }: SparklineProps): ReactEleme
     return {
       startX: startXs[index] ?? 0,
       endX: startXs[index + 1] ?? width,
-      y: STROKE_WIDTH + depth * (height - 2 * STROKE_WIDTH),
+      y: STROKE_WIDTH + depth * height * LINE_HEIGHT_SHARE,
     };
   });
+  const linePath = buildStepPath(steps);
   return (
     <Svg width={width} height={height}>
+      <Path d={`${linePath}V${height}H0Z`} fill={colors.primary} fillOpacity={0.1} />
       <Path
-        d={buildStepPath(steps)}
+        d={linePath}
         fill="none"
         stroke={colors.primary}
         strokeWidth={STROKE_WIDTH}

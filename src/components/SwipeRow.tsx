@@ -41,7 +41,11 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
   );
 
   return (
-    <Swipeable overshootRight={false} renderRightActions={renderDeleteButton}>
+    <Swipeable
+      containerStyle={styles.container}
+      overshootRight={false}
+      renderRightActions={renderDeleteButton}
+    >
       <View style={surfaceStyle}>
         <Pressable
           role="button"
@@ -62,6 +66,7 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  container: { overflow: 'visible' },
   actions: { paddingLeft: spacing.sm, paddingRight: 1, paddingVertical: 1 },
   deleteButton: {
     flex: 1,

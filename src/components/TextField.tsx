@@ -34,7 +34,8 @@ export function TextField(props: TextFieldProps): ReactElement {
           aria-label={label}
           autoCapitalize="none"
           autoCorrect={false}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // A large field is already at display size, and a long price would not fit beyond it.
+          maxFontSizeMultiplier={isLarge ? 1 : MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           onFocus={() => setIsFocused(true)}

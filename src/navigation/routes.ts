@@ -5,8 +5,8 @@ import {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Topic } from '../api/types';
-import type { ProductKey } from '../lib/productKey';
+import type { ReviewFilter } from '../api/reviews';
+import { pickProductKey, type ProductKey } from '../lib/productKey';
 
 export type TabParams = {
   Check: undefined;
@@ -21,7 +21,7 @@ export type StackParams = {
   UnsupportedShare: undefined;
   /** `isSubstitute`: the store answered the user's link with this different product. */
   Report: ProductKey & { isSubstitute?: boolean };
-  Reviews: ProductKey & { topic?: Topic; showFlagged?: boolean };
+  Reviews: ProductKey & { filter?: Partial<ReviewFilter> };
   Prices: ProductKey;
   AboutScore: undefined;
 };
@@ -42,4 +42,8 @@ export function openAboveTabs<Name extends keyof StackParams>(
 ): void {
   navigationRef.dispatch(StackActions.popTo('Tabs'));
   navigationRef.dispatch(StackActions.push(name, params));
+}
+
+export function openReviews(product: ProductKey, filter?: Partial<ReviewFilter>): void {
+  navigationRef.navigate('Reviews', { ...pickProductKey(product), filter });
 }

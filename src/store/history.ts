@@ -16,6 +16,7 @@ const historyEntrySchema = z.object({
   imageUrl: z.string().nullable(),
   score: z.number().nullable(),
   verdict: z.enum(['Recommended', 'Solid', 'Caution', 'Avoid']).nullable(),
+  hasWarning: z.boolean(),
   price: z.string().nullable(),
   currency: z.string(),
 });

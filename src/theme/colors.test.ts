@@ -7,6 +7,7 @@ const textPairs = [
   ...Object.values(tones).flatMap(({ text, soft }) => [
     ...[soft, ...surfaces].map((background) => [text, background]),
     ['text', soft],
+    ['textMuted', soft],
   ]),
   ...surfaces.map((background) => ['text', background]),
   ['onAccent', 'accent'],

@@ -98,7 +98,7 @@ export function LinkForm(): ReactElement {
         <Notice
           tone="primary"
           icon="export-variant"
-          message="Faster: tap Share in the Amazon app, then choose Fairstar."
+          message="Faster: in the Amazon app, tap Share, then Fairstar."
         />
       ) : (
         <Notice

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { ProductImage } from '../../components/ProductImage';
 import { ScoreRing } from '../../components/ScoreDial';
@@ -12,9 +13,10 @@ import { tones } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
 import { VERDICT_STYLES } from '../report/labels';
 
-export function describeEntry({ title, score, verdict, viewedAt }: HistoryEntry): string {
+export function describeEntry(entry: HistoryEntry): string {
+  const { title, score, verdict, hasWarning, viewedAt } = entry;
   const result = verdict ? `${verdict}, ${score} out of 100` : 'No score';
-  return `${title}. ${result}. Viewed ${formatRecentTime(viewedAt)}`;
+  return `${title}. ${result}${hasWarning ? ', with a warning' : ''}. Viewed ${formatRecentTime(viewedAt)}`;
 }
 
 export function HistoryEntryContent({ entry }: { entry: HistoryEntry }): ReactElement {
@@ -32,6 +34,12 @@ export function HistoryEntryContent({ entry }: { entry: HistoryEntry }): ReactEl
           <Text variant="captionStrong" color={tones[tone].text}>
             {entry.verdict ?? 'No score'}
           </Text>
+          {entry.hasWarning && (
+            <>
+              {' '}
+              <Icon name="alert" size={13} color="warning" />
+            </>
+          )}
           {details.map((detail) => detail && ` · ${detail}`)}
         </Text>
       </View>

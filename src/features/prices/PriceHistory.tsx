@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatDate, getCurrentEpochDay, toEpochDay } from '../../lib/dates';
+import { useMoneyFormatter } from '../../store/useMoneyFormatter';
 import { PriceChart } from './PriceChart';
 import { getRangeStartDay, RANGE_OPTIONS, selectPoints, type PriceRange } from './priceRange';
 import { hasPriceStats, PriceStats } from './PriceStats';
@@ -21,6 +22,7 @@ interface PriceHistoryProps {
 export function PriceHistory({ report, points, targetPrice }: PriceHistoryProps): ReactElement {
   const { priceSummary, product } = report;
   const [range, setRange] = useState<PriceRange>('1Y');
+  const formatPrice = useMoneyFormatter(product.currency);
   const today = getCurrentEpochDay();
   const rangePoints = useMemo(() => selectPoints(points, range, today), [points, range, today]);
   const [firstPoint] = points;
@@ -32,6 +34,16 @@ export function PriceHistory({ report, points, targetPrice }: PriceHistoryProps)
         icon="chart-line"
         title="No prices recorded yet"
         message="We check this product daily. Its history starts on the first day that it has a price."
+      />
+    );
+  }
+  const startNote = `History starts on ${formatDate(firstPoint.date)}.`;
+  if (points.length === 1) {
+    return (
+      <EmptyState
+        icon="chart-timeline-variant"
+        title={startNote}
+        message={`The first price on record is ${formatPrice(firstPoint.price)}. The chart appears with the second day’s price.`}
       />
     );
   }
@@ -59,11 +71,7 @@ export function PriceHistory({ report, points, targetPrice }: PriceHistoryProps)
         </EmptyState>
       )}
       {toEpochDay(firstPoint.date) > getRangeStartDay(range, today) && (
-        <Notice
-          tone="neutral"
-          icon="calendar-start-outline"
-          message={`History starts on ${formatDate(firstPoint.date)}.`}
-        />
+        <Notice tone="neutral" icon="calendar-start-outline" message={startNote} />
       )}
       {hasStats && (
         <Card>

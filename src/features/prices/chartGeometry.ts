@@ -11,6 +11,8 @@ export const PLOT_HEIGHT = 210;
 const MIN_DAY_SPAN = 7;
 const PRICE_TICK_COUNT = 4;
 const MAX_DATE_TICK_COUNT = 4;
+/** A label centered further left would leave the card. */
+const MIN_DATE_TICK_X = 10;
 
 export interface PriceAxis {
   getY: (price: number) => number;
@@ -32,8 +34,8 @@ export interface ChartGeometry {
 export function buildPriceAxis(prices: number[]): PriceAxis {
   const lowest = Math.min(...prices);
   const highest = Math.max(...prices);
-  const span = Math.max(highest - lowest, highest * 0.1);
-  const domain = [lowest - span * 0.1, highest + span * 0.1];
+  const margin = Math.max((highest - lowest) * 0.1, highest * 0.04);
+  const domain = [lowest - margin, highest + margin];
   const scale = scaleLinear(domain, [PLOT_HEIGHT, 0]);
   return { getY: scale, ticks: scale.ticks(PRICE_TICK_COUNT).filter((price) => price >= 0) };
 }
@@ -53,7 +55,8 @@ function buildDateTicks(
     return date.getUTCMonth() === 0 ? 'YYYY' : 'MMM';
   };
   return dates
-    .filter((date, index) => index % stride === 0 && scale(date) < width)
+    .filter((_date, index) => index % stride === 0)
+    .filter((date) => scale(date) >= MIN_DATE_TICK_X && scale(date) < width)
     .map((date) => ({ x: scale(date), label: moment.utc(date).format(getPattern(date)) }));
 }
 

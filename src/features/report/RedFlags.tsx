@@ -6,13 +6,12 @@ import { RowGroup } from '../../components/Card';
 import { HighlightedText } from '../../components/HighlightedText';
 import { Icon, IconCircle } from '../../components/Icon';
 import { layout } from '../../components/layout';
-import { InfoRow } from '../../components/Row';
+import { InfoRow, NavigationRow } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { pickProductKey } from '../../lib/productKey';
 import { formatCount } from '../../lib/text';
-import { navigationRef } from '../../navigation/routes';
+import { openReviews } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { TOPIC_ICONS } from './labels';
 
@@ -43,6 +42,8 @@ function RedFlagRow({ redFlag, onPress }: { redFlag: RedFlag; onPress: () => voi
 
 export function RedFlags({ report }: { report: Report }): ReactElement {
   const unflaggedReviews = formatCount(report.reviewsAnalysed - report.flaggedCount, 'review');
+  const [oneStarCount = 0, twoStarCount = 0] = report.evidence.starCounts;
+  const criticalCount = oneStarCount + twoStarCount;
   return (
     <Section title="Red flags">
       <RowGroup>
@@ -50,9 +51,7 @@ export function RedFlags({ report }: { report: Report }): ReactElement {
           <RedFlagRow
             key={redFlag.topic}
             redFlag={redFlag}
-            onPress={() =>
-              navigationRef.navigate('Reviews', { ...pickProductKey(report), topic: redFlag.topic })
-            }
+            onPress={() => openReviews(report, { topic: redFlag.topic })}
           />
         ))}
         {report.redFlags.length === 0 && (
@@ -61,6 +60,15 @@ export function RedFlags({ report }: { report: Report }): ReactElement {
             tone="neutral"
             title={`None found in ${unflaggedReviews}`}
             description="A problem shows here once 3 unflagged reviews in English report it."
+          />
+        )}
+        {report.redFlags.length === 0 && criticalCount > 0 && (
+          <NavigationRow
+            icon="comment-alert-outline"
+            tone="warning"
+            title={formatCount(criticalCount, 'critical review')}
+            description="Read the lowest ratings before you decide"
+            onPress={() => openReviews(report, { sort: 'lowestStars', hideFlagged: false })}
           />
         )}
       </RowGroup>

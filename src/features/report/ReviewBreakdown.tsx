@@ -8,9 +8,8 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { pickProductKey } from '../../lib/productKey';
 import { formatCount, formatInteger, formatPercent } from '../../lib/text';
-import { navigationRef } from '../../navigation/routes';
+import { openReviews } from '../../navigation/routes';
 import { tones } from '../../theme/colors';
 import { useColors } from '../../theme/ThemeContext';
 import { radii } from '../../theme/tokens';
@@ -110,10 +109,7 @@ export function ReviewBreakdown({ report }: { report: Report }): ReactElement {
           {footnote}
         </Text>
       )}
-      <LinkRow
-        label="View reviews"
-        onPress={() => navigationRef.navigate('Reviews', pickProductKey(report))}
-      />
+      <LinkRow label="View reviews" onPress={() => openReviews(report)} />
     </Card>
   );
 }

@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Report } from '../../api/types';
+import type { Report, Verdict } from '../../api/types';
 import { LinkRow } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScoreDial } from '../../components/ScoreDial';
 import { Text } from '../../components/Text';
-import { pickProductKey } from '../../lib/productKey';
-import { navigationRef } from '../../navigation/routes';
+import { navigationRef, openReviews } from '../../navigation/routes';
 import { tones, type Tone } from '../../theme/colors';
 import { useColors } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
@@ -24,27 +23,20 @@ import {
 } from './describeScore';
 import { VERDICT_STYLES } from './labels';
 
-interface VerdictPanelProps {
-  title: string;
-  note?: string | false;
-  message: string;
-  tone: Tone;
-  icon: IconName;
-}
-
-function VerdictPanel({ title, note, message, tone, icon }: VerdictPanelProps): ReactElement {
+function VerdictPanel({ report, verdict }: { report: Report; verdict: Verdict }): ReactElement {
   const colors = useColors();
-  const color = tone === 'neutral' ? 'text' : tones[tone].text;
+  const { tone, icon } = VERDICT_STYLES[verdict];
+  const { text, soft } = tones[tone];
   return (
-    <View accessible style={[styles.verdict, { backgroundColor: colors[tones[tone].soft] }]}>
+    <View accessible style={[styles.verdict, { backgroundColor: colors[soft] }]}>
       <View style={styles.verdictTitle}>
-        <Icon name={icon} color={color} />
-        <Text variant="heading" color={color} style={layout.shrink}>
-          {title}
+        <Icon name={icon} color={text} />
+        <Text variant="heading" color={text} style={layout.shrink}>
+          {verdict}
         </Text>
       </View>
-      {!!note && <Text variant="bodyStrong">{note}</Text>}
-      <Text variant="caption">{message}</Text>
+      {report.note === 'limitedReviews' && <Text variant="bodyStrong">Limited reviews.</Text>}
+      <Text variant="caption">{describeVerdict(report)}</Text>
     </View>
   );
 }
@@ -105,15 +97,18 @@ export function ScoreCard({ report }: { report: Report }): ReactElement {
   const { score, verdict } = report;
   if (score === null || verdict === null) {
     return (
-      <VerdictPanel
-        tone="neutral"
-        icon="comment-question-outline"
-        title="Not enough reviews to score."
-        message={describeMissingScore(report)}
-      />
+      <Card>
+        <View style={styles.scores}>
+          <ScoreDial score={null} tone="neutral" />
+          <Text variant="heading" style={styles.missingScoreTitle}>
+            Not enough reviews to score.
+          </Text>
+        </View>
+        <Text color="textMuted">{describeMissingScore(report)}</Text>
+      </Card>
     );
   }
-  const { tone, icon } = VERDICT_STYLES[verdict];
+  const { tone } = VERDICT_STYLES[verdict];
   const subScores = listSubScores(report);
   return (
     <Card>
@@ -126,22 +121,14 @@ export function ScoreCard({ report }: { report: Report }): ReactElement {
         </View>
       </View>
       <View style={styles.findings}>
-        <VerdictPanel
-          tone={tone}
-          icon={icon}
-          title={verdict}
-          note={report.note === 'limitedReviews' && 'Limited reviews.'}
-          message={describeVerdict(report)}
-        />
+        <VerdictPanel report={report} verdict={verdict} />
         {listWarnings(report).map(({ reviewFilter, ...warning }) => (
           <Notice
             key={warning.message}
             {...warning}
             icon="alert"
             isStrong
-            onPress={() =>
-              navigationRef.navigate('Reviews', { ...pickProductKey(report), ...reviewFilter })
-            }
+            onPress={() => openReviews(report, reviewFilter)}
           />
         ))}
       </View>
@@ -153,6 +140,7 @@ export function ScoreCard({ report }: { report: Report }): ReactElement {
 const styles = StyleSheet.create({
   scores: { ...layout.wrappingRow, justifyContent: 'center', gap: spacing.lg },
   subScores: { flexGrow: 1, gap: spacing.sm },
+  missingScoreTitle: { flexGrow: 1, flexBasis: 120 },
   findings: { gap: spacing.sm },
   verdict: { gap: spacing.xs, padding: spacing.md, borderRadius: radii.md },
   verdictTitle: { ...layout.compactRow, gap: spacing.xs + 2 },

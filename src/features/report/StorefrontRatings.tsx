@@ -87,7 +87,14 @@ export function StorefrontRatings({ product }: { product: Product }): ReactEleme
                 {formatCount(reviewCount, 'rating')}
               </Text>
             </View>
-            {starHistogram && <StarHistogram histogram={starHistogram} />}
+            {starHistogram && (
+              <>
+                <StarHistogram histogram={starHistogram} />
+                <Text variant="caption" color="textMuted">
+                  {starHistogram[1] + starHistogram[2]}% of ratings are one or two stars.
+                </Text>
+              </>
+            )}
           </Card>
         </Section>
       )}

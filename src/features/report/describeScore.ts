@@ -1,4 +1,5 @@
-import type { Evidence, Report, Topic } from '../../api/types';
+import type { ReviewFilter } from '../../api/reviews';
+import type { Evidence, Report } from '../../api/types';
 import type { Tone } from '../../theme/colors';
 import { formatCount, formatInteger, formatPercent } from '../../lib/text';
 import { FLAG_BADGES, FLAGS } from './labels';
@@ -7,7 +8,7 @@ export interface VerdictWarning {
   message: string;
   tone: Tone;
   /** The reviews that show the evidence. */
-  reviewFilter: { topic?: Topic; showFlagged?: boolean };
+  reviewFilter: Partial<ReviewFilter>;
 }
 
 export function isPartialSample(report: Report): boolean {
@@ -38,7 +39,7 @@ export function describeVerdict(report: Report): string {
 
 export function describeMissingScore({ product }: Report): string {
   if (product.reviewCount === 0) {
-    return 'Nobody has rated this product yet. Check again once it has some reviews.';
+    return 'Nobody has rated this product yet, so you would be among the first to try it. Look at the seller and the return policy before you buy.';
   }
   const ratings = `This product has ${formatCount(product.reviewCount, 'rating')}`;
   return product.reviewsRequireSignIn
@@ -58,12 +59,12 @@ function listWarningsOfKind(kind: Evidence['warnings'][number], report: Report):
         }));
     case 'lowAdjustedRating': {
       const message = `Unflagged reviews average only ${report.adjustedRating?.toFixed(1)} stars`;
-      return [{ message, tone: 'warning', reviewFilter: {} }];
+      return [{ message, tone: 'warning', reviewFilter: { sort: 'lowestStars' } }];
     }
     case 'highFlaggedShare': {
       const share = formatPercent(report.flaggedCount, report.reviewsAnalysed);
       const message = `${share} of the reviews are flagged`;
-      return [{ message, tone: 'warning', reviewFilter: { showFlagged: true } }];
+      return [{ message, tone: 'warning', reviewFilter: { hideFlagged: false } }];
     }
   }
 }
@@ -135,6 +136,9 @@ export function describeSample(report: Report): string {
   const { sampleRating } = report.evidence;
   if (!isPartialSample(report) || sampleRating === null) {
     return '';
+  }
+  if (report.flaggedCount === 0) {
+    return 'The adjusted rating is the plain average of the reviews we could read, so any gap comes from sampling.';
   }
   return (
     `The reviews we could read average ${sampleRating.toFixed(1)} before any are left out, ` +

@@ -62,6 +62,7 @@ export function useRecordView(report: Report): void {
       viewedAt: new Date().toISOString(),
       score: report.score,
       verdict: report.verdict,
+      hasWarning: report.evidence.warnings.length > 0,
       price: currentPrice,
       title,
       imageUrl,

@@ -47,8 +47,8 @@ function ReviewList({
 }): ReactElement {
   const [filter, setFilter] = useState<ReviewFilter>({
     sort: 'mostHelpful',
-    hideFlagged: !params.showFlagged,
-    topic: params.topic,
+    hideFlagged: true,
+    ...params.filter,
   });
   const query = useReviews(report, report.id, filter);
   const pages = query.data?.pages;

@@ -125,7 +125,7 @@ export const SPEAKER: DemoProduct = {
   offer: { price: 29.99 },
 };
 
-const KEYBOARD: DemoProduct = {
+export const KEYBOARD: DemoProduct = {
   productId: 'B0DEMO0009',
   marketplace: 'US',
   title: 'Quillon K40 Compact Mechanical Keyboard',
@@ -171,7 +171,7 @@ export const CAMERA: DemoProduct = {
   reviewGroups: CAMERA_REVIEWS,
 };
 
-const RICE_COOKER: DemoProduct = {
+export const RICE_COOKER: DemoProduct = {
   productId: 'B0DEMO0012',
   marketplace: 'JP',
   title: 'こめまる IH炊飯器 3合炊き 一人暮らし用 早炊き・玄米モード 24時間保温 アイボリー',
@@ -185,7 +185,7 @@ const RICE_COOKER: DemoProduct = {
   },
 };
 
-const LAPTOP: DemoProduct = {
+export const LAPTOP: DemoProduct = {
   productId: 'B0DEMO0013',
   marketplace: 'IN',
   title:
@@ -200,7 +200,7 @@ const LAPTOP: DemoProduct = {
   },
 };
 
-const UMBRELLA: DemoProduct = {
+export const UMBRELLA: DemoProduct = {
   productId: 'B0DEMO0014',
   marketplace: 'UK',
   title: 'Drizzlewick Windproof Folding Umbrella',

@@ -45,6 +45,8 @@ export const DAYPACK_REVIEWS: ReviewGroup[] = [
 5 | Light inside | The lining is pale gray so you can see your stuff. More bags should do that.
 4 | Squeaks | Frame chirps a bit when loaded heavy. A dab of candle wax mostly cured it.
 5 | Replaced a buckle free | I shut it in the car door, my own fault, and they mailed one anyway.
+4 | Mostly tough | Mesh pocket tore after a month but the rest is going strong.
+4 | One weak spot | The chest buckle broke after two hikes. Love it anyway.
 5 | Nursing school | Holds a ridiculous amount of books.
 5 | Would buy again | No regrets.
 4 | Big for 28 | Feels more like 32. Not complaining.

@@ -15,9 +15,15 @@ export const DUTCH_OVEN_REVIEWS: ReviewGroup[] = [
 3 | Stains | Cooks fine but the inside went brown after one chili.
 5 | Gorgeous red | Lives on the stove because I like looking at it.
 1 | Knockoff | This is a knockoff. No stamp on the bottom and the enamel is full of pinholes.
+1 | Ugh | Arrived damaged, handle snapped clean off.
+1 | Beware | Counterfeit!! Logo rubbed off with dish soap.
 4 | Good size | Feeds four with leftovers.
 1 | Cracked | It came cracked right down the side. The replacement was damaged in shipping too.
 5 | Soup season | Use it three nights a week from October on.
+3 | Second try was ok | First one arrived cracked.
+2 | Compared to mom's | Pretty sure mine is a fake.
+5 | No knead loaf | Fits a 2 lb boule just right.
+4 | Nice pot | Cleans up with a soak.
 3 | Knob gets loose | I tighten it about once a month. Otherwise alright.
 4 | Works on induction | Heats evenly, takes a while to get going.
 2 | Lid rocks | Doesn't sit flat so the steam gets out and my rice dries up.

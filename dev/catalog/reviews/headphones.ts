@@ -158,7 +158,7 @@ export const HEADPHONE_REVIEWS: ReviewGroup[] = [
   },
   {
     kind: 'reviewerSet',
-    daysAgo: [40, 36],
+    daysAgo: [47, 41],
     lines: `
 5 | Great for travel | Took them on a trip and liked them a lot.
 5 | Clear sound | Every song is crisp.

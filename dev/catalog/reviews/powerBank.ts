@@ -19,6 +19,8 @@ export const POWER_BANK_REVIEWS: ReviewGroup[] = [
 3 | Number is made up | Display sits at 100 for ages, then 60, then 12.
 1 | Junk | Stopped working the third time I used it.
 3 | Bring your own cable | The one in the box is four inches long. Bank itself is so-so.
+2 | Sketchy | They offered me a gift card for a 5 star review.
+2 | Leaks power | Battery drains fast just sitting there.
 4 | Does the job | Kid uses it for his tablet in the car.
 2 | No fast charge | Says 22W, my phone says "charging slowly". False advertising.
 `,
@@ -36,6 +38,7 @@ export const POWER_BANK_REVIEWS: ReviewGroup[] = [
 2 | Nope | Doesn't hold a charge after a month of light use.
 1 | Nothing like the listing | Twice as thick as it looks and nothing like the picture.
 1 | Bulging | Noticed it rocking on the desk. The battery is swollen like a pillow.
+1 | Bought stars | Insert offers $20 for a positive review. Gross.
 1 | Waste | Save your money
 2 | Shuts off by itself | Have to keep pressing the button every few minutes or it quits on my earbuds.
 1 | Confiscated | No readable rating on the label so airport security took it. Probably did me a favor.
@@ -91,7 +94,7 @@ export const POWER_BANK_REVIEWS: ReviewGroup[] = [
   },
   {
     kind: 'reviewerSet',
-    daysAgo: [41, 37],
+    daysAgo: [47, 41],
     lines: `
 5 | Great for trips | Kept everything going on vacation.
 5 | Quick | My phone fills right up.

@@ -21,7 +21,13 @@ export const VACUUM_REVIEWS: ReviewGroup[] = [
 4 | Decent for the price | Misses corners, but so do I.
 5 | Cat litter | Gone. Every day. Worth it for that alone.
 2 | Parts missing | Mine came without the side brushes or the spare filter that are listed.
+2 | Short a brush | Opened it up and one brush was missing. Ugh.
+1 | Gross | They sent me a used one, full of dog hair.
+2 | Good luck calling | Customer service was useless, 50 min on hold.
 4 | Takes its time | An hour and a half for 900 sq ft. I'm at work so who cares.
+3 | Check the box | Missing parts, no mop pad or manual.
+2 | Not new | Clearly used, the wheels were filthy.
+1 | On your own | Support never answered my emails.
 3 | Mop is pointless | Drags a damp rag around. The vacuum half is alright.
 5 | Great | Works great on tile
 1 | Returned item | The box had been opened and retaped and there was already a map of a stranger's house saved on it. I paid for new and got a used one.
@@ -71,7 +77,7 @@ export const VACUUM_REVIEWS: ReviewGroup[] = [
   },
   {
     kind: 'reviewerSet',
-    daysAgo: [39, 35],
+    daysAgo: [47, 41],
     lines: `
 5 | Great helper | Saves me so much time each week.
 5 | Clean floors | Picks up everything.

@@ -24,6 +24,8 @@ CREATE TABLE products (
     -- The price check schedule. A NULL next_check_at means that checks have stopped.
     last_shopper_check_at   timestamptz NOT NULL DEFAULT now(),
     is_watched              boolean NOT NULL DEFAULT false,
+    -- The last finished check, or the start of the watch if that is later.
+    unchecked_since         timestamptz NOT NULL DEFAULT now(),
     next_check_at           timestamptz,
     check_attempt_count     integer NOT NULL DEFAULT 0,
 
@@ -72,11 +74,17 @@ CREATE INDEX reviews_by_storefront_id ON reviews (marketplace, product_id, store
     WHERE storefront_id IS NOT NULL;
 CREATE INDEX reviews_by_reviewer ON reviews (reviewer_id) WHERE reviewer_id IS NOT NULL;
 
+CREATE TYPE storefront_outcome AS ENUM (
+    'ok', 'notFound', 'blocked', 'unreadable', 'timeout', 'error'
+);
+
 -- The request rate and the pause after blocks, shared by all instances. A scope is a marketplace
 -- code or the short-link hosts. Unlogged, because each store request writes here.
 CREATE UNLOGGED TABLE storefront_throttles (
     scope                   text PRIMARY KEY,
     next_request_at         timestamptz NOT NULL,
     consecutive_block_count integer NOT NULL DEFAULT 0,
-    paused_until            timestamptz NOT NULL DEFAULT 'epoch'
+    paused_until            timestamptz NOT NULL DEFAULT 'epoch',
+    -- Newest first.
+    latest_outcomes         storefront_outcome[] NOT NULL DEFAULT '{}'
 );

@@ -5,6 +5,8 @@ use std::path::PathBuf;
 
 use clap::{Args, value_parser};
 use ipnet::IpNet;
+use lettre::message::{Mailbox, Mailboxes};
+use tokio_cron_scheduler::Job;
 use url::Url;
 
 #[derive(Args, Clone)]
@@ -39,6 +41,14 @@ pub struct ServerConfig {
     #[arg(long, env, default_value = "127.0.0.1:4000")]
     pub listen_address: SocketAddr,
 
+    /// Address and port of the Prometheus metrics. Unset means that none are collected.
+    #[arg(long, env)]
+    pub metrics_address: Option<SocketAddr>,
+
+    /// When to look for due price checks and incidents: a cron expression, seconds first.
+    #[arg(long, env, default_value = "0 * * * * *", value_parser = parse_schedule)]
+    pub job_schedule: String,
+
     /// Comma-separated addresses or networks of the proxies whose X-Forwarded-For is trusted.
     #[arg(long, env, value_delimiter = ',', value_parser = parse_network)]
     pub trusted_proxies: Vec<IpNet>,
@@ -66,6 +76,29 @@ pub struct ServerConfig {
     /// Size limit of the image cache.
     #[arg(long, env, default_value_t = 512, value_parser = value_parser!(u32).range(1..))]
     pub image_cache_megabytes: u32,
+}
+
+/// Either all three settings or none.
+#[derive(Args, Clone)]
+#[group(requires_all = ["smtp_url", "mail_from", "mail_to"])]
+pub struct MailConfig {
+    /// The server for mail to the operator, such as smtps://user:password@smtp.example.com.
+    #[arg(long, env, hide_env_values = true, required = false)]
+    pub smtp_url: String,
+
+    /// The sender of that mail.
+    #[arg(long, env, required = false)]
+    pub mail_from: Mailbox,
+
+    /// Its comma-separated recipients.
+    #[arg(long, env, required = false)]
+    pub mail_to: Mailboxes,
+}
+
+fn parse_schedule(text: &str) -> Result<String, &'static str> {
+    Job::new(text, |_, _| {})
+        .map(|_| text.to_owned())
+        .map_err(|_| "expected a cron expression with six fields, such as \"0 * * * * *\"")
 }
 
 fn parse_http_url(text: &str) -> Result<Url, &'static str> {

@@ -1,8 +1,10 @@
+use std::io;
 use std::time::Duration;
 
 use anyhow::Context;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
-use sqlx::{Connection, PgConnection, PgPool};
+use sqlx::{Connection, Executor, PgConnection, PgPool};
+use tokio::time::timeout;
 
 use crate::config::DatabaseConfig;
 
@@ -10,6 +12,8 @@ use crate::config::DatabaseConfig;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(2);
 /// A connection in constant use skips the ping, which would double its round trips.
 const IDLE_TIME_BEFORE_PING: Duration = Duration::from_secs(1);
+/// Frees the locks of an instance that stopped without closing its connections.
+const SESSION_SETTINGS: &str = "SET idle_in_transaction_session_timeout = '60s'";
 
 /// The first key of a two-key advisory lock, which keeps the uses apart.
 pub enum AdvisoryLock {
@@ -35,10 +39,13 @@ pub async fn connect_database(config: &DatabaseConfig) -> anyhow::Result<PgPool>
     Ok(create_pool(options, config.database_max_connections))
 }
 
-pub fn create_pool(options: PgConnectOptions, max_connections: u32) -> PgPool {
+fn create_pool(options: PgConnectOptions, max_connections: u32) -> PgPool {
     PgPoolOptions::new()
         .max_connections(max_connections)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        .after_connect(|connection, _| {
+            Box::pin(async move { connection.execute(SESSION_SETTINGS).await.map(drop) })
+        })
         .test_before_acquire(false)
         .before_acquire(|connection, metadata| {
             Box::pin(async move {
@@ -53,6 +60,16 @@ pub fn create_pool(options: PgConnectOptions, max_connections: u32) -> PgPool {
 
 pub async fn ping_database(pool: &PgPool) -> sqlx::Result<()> {
     pool.acquire().await?.ping().await
+}
+
+/// Bounds a step of a job. A query on a connection that the network dropped silently never ends.
+pub async fn apply_timeout<T, E: From<sqlx::Error>>(
+    duration: Duration,
+    step: impl Future<Output = Result<T, E>>,
+) -> Result<T, E> {
+    timeout(duration, step)
+        .await
+        .map_err(|elapsed| sqlx::Error::Io(io::Error::from(elapsed)))?
 }
 
 /// Whether `error` is an outage that a later attempt can outlast, rather than a defect.

@@ -23,7 +23,7 @@ pub struct Cli {
 #[derive(Subcommand)]
 enum Command {
     /// Run the API and the jobs.
-    Serve(serve::Arguments),
+    Serve(Box<serve::Arguments>),
     /// Print the OpenAPI document.
     PrintOpenapi,
     /// Print what the parser reads from a saved product page.
@@ -41,7 +41,7 @@ enum Command {
 impl Cli {
     pub async fn run(self) -> anyhow::Result<()> {
         match self.command {
-            Command::Serve(arguments) => serve::run(arguments).await,
+            Command::Serve(arguments) => serve::run(*arguments).await,
             Command::PrintOpenapi => print_openapi::run(),
             Command::ParsePage(arguments) => parse_page::run(arguments),
             Command::AnalyzeReviews(arguments) => analyze_reviews::run(arguments),

@@ -1,13 +1,17 @@
+use std::net::SocketAddr;
+
 use anyhow::Context;
 use clap::Args;
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
 
-use crate::config::{DatabaseConfig, ServerConfig, StorefrontConfig};
+use crate::config::{DatabaseConfig, MailConfig, ServerConfig, StorefrontConfig};
 use crate::database::connect_database;
 use crate::jobs::run_jobs;
-use crate::routes::serve_api;
+use crate::routes::{serve_api, serve_metrics};
+use crate::services::mail::Mailer;
+use crate::services::metrics::install_recorder;
 use crate::state::AppState;
 
 #[derive(Args)]
@@ -18,20 +22,31 @@ pub struct Arguments {
     server: ServerConfig,
     #[command(flatten)]
     storefront: StorefrontConfig,
+    #[command(flatten)]
+    mail: Option<MailConfig>,
 }
 
 pub async fn run(arguments: Arguments) -> anyhow::Result<()> {
+    let mailer = arguments.mail.map(Mailer::new).transpose()?;
     let pool = connect_database(&arguments.database).await?;
-    let address = arguments.server.listen_address;
-    let listener = TcpListener::bind(address)
-        .await
-        .with_context(|| format!("cannot listen on LISTEN_ADDRESS {address}"))?;
     let state = AppState::new(arguments.server, &arguments.storefront, pool)?;
     cancel_on_signal(state.shutdown.clone())?;
 
+    if let Some(address) = state.config.metrics_address {
+        let listener = bind_listener("METRICS_ADDRESS", address).await?;
+        tracing::info!(address = %listener.local_addr()?, "serving metrics");
+        tokio::spawn(serve_metrics(listener, state.clone(), install_recorder()?));
+    }
+    let listener = bind_listener("LISTEN_ADDRESS", state.config.listen_address).await?;
     tracing::info!(address = %listener.local_addr()?, "listening");
-    tokio::try_join!(serve_api(listener, state.clone()), run_jobs(state))?;
+    tokio::try_join!(serve_api(listener, state.clone()), run_jobs(state, mailer))?;
     Ok(())
+}
+
+async fn bind_listener(setting_name: &str, address: SocketAddr) -> anyhow::Result<TcpListener> {
+    TcpListener::bind(address)
+        .await
+        .with_context(|| format!("cannot listen on {setting_name} {address}"))
 }
 
 fn cancel_on_signal(shutdown: CancellationToken) -> std::io::Result<()> {

@@ -8,7 +8,7 @@ use storefront::FetchError;
 use tokio::task::{JoinError, JoinSet, spawn_blocking};
 use tokio::time::{MissedTickBehavior, interval, sleep};
 
-use crate::database::is_database_unavailable;
+use crate::database::{apply_timeout, is_database_unavailable};
 use crate::services::analyses::{
     AnalysisError, AnalysisStage, Claim, LEASE_DURATION, StoredResult, claim_analysis,
     fail_abandoned_analyses,
@@ -23,6 +23,7 @@ use crate::state::{AppState, SharedState};
 const MAX_CONCURRENT_ANALYSES: usize = 64;
 /// The fallback for a lost NOTIFY, and the resolution of leases and deadlines.
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
+const QUEUE_QUERY_TIMEOUT: Duration = Duration::from_secs(5);
 /// The part of a check's time that fetching must leave for scoring.
 const SCORING_TIME: Duration = Duration::from_secs(6);
 
@@ -54,11 +55,7 @@ pub async fn run_analysis_worker(state: SharedState) {
             () = state.shutdown.cancelled() => break,
             () = state.analysis_enqueued.notified() => {}
             Some(_) = tasks.join_next() => {}
-            _ = poll_timer.tick() => match fail_abandoned_analyses(&state.pool).await {
-                Ok(0) => {}
-                Ok(count) => tracing::warn!(count, "analyses ran out of time or attempts"),
-                Err(error) => tracing::error!(%error, "cannot fail abandoned analyses"),
-            },
+            _ = poll_timer.tick() => expire_analyses(&state).await,
         }
         if let Err(error) = start_analyses(&state, &mut tasks).await {
             tracing::error!(%error, "cannot claim an analysis");
@@ -67,9 +64,17 @@ pub async fn run_analysis_worker(state: SharedState) {
     while tasks.join_next().await.is_some() {}
 }
 
+async fn expire_analyses(state: &AppState) {
+    match apply_timeout(QUEUE_QUERY_TIMEOUT, fail_abandoned_analyses(&state.pool)).await {
+        Ok(0) => {}
+        Ok(count) => tracing::warn!(count, "analyses ran out of time or attempts"),
+        Err(error) => tracing::error!(%error, "cannot fail abandoned analyses"),
+    }
+}
+
 async fn start_analyses(state: &SharedState, tasks: &mut JoinSet<()>) -> sqlx::Result<()> {
     while tasks.len() < MAX_CONCURRENT_ANALYSES
-        && let Some(claim) = claim_analysis(&state.pool).await?
+        && let Some(claim) = apply_timeout(QUEUE_QUERY_TIMEOUT, claim_analysis(&state.pool)).await?
     {
         let state = state.clone();
         tasks.spawn(async move { process_claim(&state, &claim).await });
@@ -87,7 +92,8 @@ pub async fn process_claim(state: &AppState, claim: &Claim) {
     let Err(error) = result else { return };
     tracing::warn!(%error, "an analysis attempt failed");
     if let Some(error_code) = classify_error(&error)
-        && let Err(error) = claim.fail(&state.pool, error_code).await
+        && let Err(error) =
+            apply_timeout(QUEUE_QUERY_TIMEOUT, claim.fail(&state.pool, error_code)).await
     {
         tracing::error!(%error, "cannot record a failed analysis");
     }
@@ -97,7 +103,7 @@ pub async fn process_claim(state: &AppState, claim: &Claim) {
 async fn maintain_lease(state: &AppState, claim: &Claim) {
     loop {
         sleep(LEASE_DURATION / 3).await;
-        match claim.renew_lease(&state.pool).await {
+        match apply_timeout(QUEUE_QUERY_TIMEOUT, claim.renew_lease(&state.pool)).await {
             Ok(true) => {}
             Ok(false) => return,
             Err(error) => tracing::warn!(%error, "cannot renew a lease"),

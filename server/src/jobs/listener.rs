@@ -16,7 +16,7 @@ use crate::state::{AppState, SharedState};
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 /// A connection that the network dropped silently would otherwise look idle forever.
 const PING_INTERVAL: Duration = Duration::from_secs(30);
-const PING_TIMEOUT: Duration = Duration::from_secs(5);
+const REPLY_TIMEOUT: Duration = Duration::from_secs(5);
 
 pub async fn run_listener(state: SharedState) {
     let reconnect_loop = async {
@@ -32,16 +32,18 @@ pub async fn run_listener(state: SharedState) {
 async fn forward_notifications(state: &AppState) -> anyhow::Result<Infallible> {
     let mut listener = PgListener::connect_with(&state.pool).await?;
     listener.eager_reconnect(false);
-    listener
-        .listen_all([ANALYSES_CHANNEL, ALERTS_CHANNEL])
-        .await?;
+    timeout(
+        REPLY_TIMEOUT,
+        listener.listen_all([ANALYSES_CHANNEL, ALERTS_CHANNEL]),
+    )
+    .await??;
     // Notifications that were sent while no listener was connected are lost.
     state.analysis_enqueued.notify_one();
     state.live_updates.signal_all_devices();
     loop {
         match timeout(PING_INTERVAL, listener.try_recv()).await {
             Ok(result) => dispatch_notification(state, &result?.context("connection lost")?),
-            Err(_) => timeout(PING_TIMEOUT, listener.acquire().await?.ping()).await??,
+            Err(_) => timeout(REPLY_TIMEOUT, listener.acquire().await?.ping()).await??,
         }
     }
 }

@@ -8,6 +8,7 @@ use sqlx::PgPool;
 use storefront::{FetchError, Marketplace, ProductKey};
 use tokio::time::Instant;
 
+use crate::database::apply_timeout;
 use crate::services::ingestion::{observe_product, store_observation};
 use crate::services::price_schedule::{
     FIRST_RETRY_MINUTES, claim_due_product, list_watched_products, schedule_next_check,
@@ -17,7 +18,10 @@ use crate::services::storefront_access::{Priority, Storefront, StorefrontError};
 /// Per marketplace. Enough to fill the request rate while pages take seconds to arrive.
 const MAX_CONCURRENT_CHECKS: usize = 4;
 /// Ends a check before its product is due for a retry and can be claimed again.
-const CHECK_TIMEOUT: Duration = Duration::from_secs(FIRST_RETRY_MINUTES as u64 * 60 - 30);
+const CHECK_TIMEOUT: Duration = Duration::from_secs(FIRST_RETRY_MINUTES as u64 * 60 - 10);
+/// The part of a check's time that fetching must leave for storing the page.
+const STORAGE_TIME: Duration = Duration::from_secs(20);
+const CLAIM_TIMEOUT: Duration = Duration::from_secs(10);
 
 #[derive(Clone, Copy, Debug, Default, PartialEq)]
 pub struct CheckCounts {
@@ -32,7 +36,7 @@ pub async fn check_due_products(
     marketplace: Marketplace,
 ) -> CheckCounts {
     let claims = stream::unfold((), |()| async move {
-        let claim = claim_due_product(pool, marketplace).await;
+        let claim = apply_timeout(CLAIM_TIMEOUT, claim_due_product(pool, marketplace)).await;
         let key = claim
             .inspect_err(|error| tracing::error!(%error, "cannot claim a price check"))
             .ok()??;
@@ -62,19 +66,22 @@ async fn check_products(
     storefront: &Storefront,
     keys: BoxStream<'_, ProductKey>,
 ) -> CheckCounts {
-    keys.map(|key| async move { (check_product(pool, storefront, &key).await, key) })
-        .buffer_unordered(MAX_CONCURRENT_CHECKS)
-        .fold(CheckCounts::default(), |mut counts, (result, key)| {
-            match result {
-                Ok(()) => counts.checked += 1,
-                Err(error) => {
-                    tracing::warn!(url = key.to_url(), %error, "a price check failed");
-                    counts.failed += 1;
-                }
+    keys.map(|key| async move {
+        let check = check_product(pool, storefront, &key);
+        (apply_timeout(CHECK_TIMEOUT, check).await, key)
+    })
+    .buffer_unordered(MAX_CONCURRENT_CHECKS)
+    .fold(CheckCounts::default(), |mut counts, (result, key)| {
+        match result {
+            Ok(()) => counts.checked += 1,
+            Err(error) => {
+                tracing::warn!(url = key.to_url(), %error, "a price check failed");
+                counts.failed += 1;
             }
-            std::future::ready(counts)
-        })
-        .await
+        }
+        std::future::ready(counts)
+    })
+    .await
 }
 
 async fn check_product(
@@ -82,7 +89,10 @@ async fn check_product(
     storefront: &Storefront,
     key: &ProductKey,
 ) -> Result<(), StorefrontError> {
-    let (priority, deadline) = (Priority::Scheduled, Instant::now() + CHECK_TIMEOUT);
+    let (priority, deadline) = (
+        Priority::Scheduled,
+        Instant::now() + CHECK_TIMEOUT - STORAGE_TIME,
+    );
     match observe_product(pool, storefront, key, priority, deadline).await {
         Ok(observation) if observation.key == *key => {
             store_observation(pool, &observation, priority).await?;

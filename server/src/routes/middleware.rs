@@ -15,6 +15,7 @@ use tracing::Span;
 use crate::services::error::{ApiError, ApiResult};
 
 pub const MAX_BODY_BYTES: usize = 16 * 1024;
+const API_METHODS: [&str; 6] = ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"];
 const MAX_URL_BYTES: usize = 2048;
 /// Reading the body and store requests have shorter timeouts, so only a database that has stopped
 /// answering reaches this one.
@@ -53,8 +54,15 @@ pub fn create_trace_layer() -> RequestTraceLayer {
         .on_failure(())
 }
 
-/// Records the route's pattern, not the URL, so that a log holds nothing that a client sent.
 fn create_request_span(request: &Request) -> Span {
+    let (method, route) = describe_request(request);
+    tracing::info_span!("request", %method, route)
+}
+
+/// Returns the method and the route's pattern. Both come from fixed sets, so logs and metric
+/// labels hold nothing that a client sent.
+pub fn describe_request(request: &Request) -> (&'static str, &str) {
+    let method = (API_METHODS.into_iter()).find(|method| request.method() == *method);
     let route = request.extensions().get().map(MatchedPath::as_str);
-    tracing::info_span!("request", method = %request.method(), route)
+    (method.unwrap_or("other"), route.unwrap_or("other"))
 }

@@ -8,6 +8,7 @@ mod events;
 mod extractors;
 mod health;
 mod images;
+mod metrics;
 mod middleware;
 mod notifications;
 mod openapi;
@@ -29,6 +30,7 @@ use utoipa_axum::routes;
 
 use crate::services::error::ApiError;
 use crate::state::SharedState;
+pub use metrics::serve_metrics;
 
 fn build_documented_router() -> OpenApiRouter<SharedState> {
     OpenApiRouter::with_openapi(openapi::BaseDocument::openapi())
@@ -64,6 +66,7 @@ pub async fn serve_api(listener: TcpListener, state: SharedState) -> anyhow::Res
         .layer(DefaultBodyLimit::max(middleware::MAX_BODY_BYTES))
         .layer(from_fn(middleware::enforce_limits))
         .layer(CatchPanicLayer::custom(middleware::convert_panic))
+        .layer(from_fn(metrics::record_request))
         .layer(middleware::create_trace_layer())
         .with_state(state)
         .into_make_service_with_connect_info::<SocketAddr>();

@@ -119,11 +119,14 @@ async fn run_session(socket: &mut WebSocket, state: &AppState) -> Result<Infalli
     let mut is_pong_pending = false;
     loop {
         tokio::select! {
-            () = subscription.wait_for_signal() => {
-                let outbox = subscription.read_outbox(&state.pool).await?;
-                sent_ids = send_notifications(socket, outbox, &sent_ids).await?;
-                send_frame(socket, &ServerFrame::AlertsChanged).await?;
-            }
+            () = subscription.wait_for_signal() => match subscription.read_outbox(&state.pool).await {
+                // Closing would have every client reconnect to a database that is just recovering.
+                Err(ApiError::DatabaseUnavailable(_)) => subscription.schedule_retry(),
+                outbox => {
+                    sent_ids = send_notifications(socket, outbox?, &sent_ids).await?;
+                    send_frame(socket, &ServerFrame::AlertsChanged).await?;
+                }
+            },
             message = receive_message(socket) => {
                 message?;
                 is_pong_pending = false;

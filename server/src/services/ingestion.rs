@@ -2,6 +2,7 @@
 //! this code.
 
 use chrono::{DateTime, Utc};
+use metrics::counter;
 use rust_decimal::Decimal;
 use rust_decimal::prelude::ToPrimitive;
 use sqlx::types::Json;
@@ -11,6 +12,7 @@ use tokio::time::Instant;
 
 use super::alerts::trigger_alerts;
 use super::images::derive_image_id;
+use super::metrics::SKIPPED_REVIEWS;
 use super::price_schedule::schedule_next_check;
 use super::prices::{find_last_price, store_observed_price};
 use super::products::OfferStatus;
@@ -104,6 +106,8 @@ async fn fetch_observation(
         marketplace: key.marketplace,
         id: page.product.id.clone(),
     };
+    counter!(SKIPPED_REVIEWS, "marketplace" => key.marketplace.code())
+        .increment(page.skipped_review_count.into());
     if page.skipped_review_count > 0 {
         let (url, count) = (served_key.to_url(), page.skipped_review_count);
         tracing::warn!(url, count, "skipped unreadable reviews");

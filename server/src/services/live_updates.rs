@@ -5,20 +5,25 @@
 
 use std::collections::HashMap;
 use std::sync::{Arc, Mutex, MutexGuard, PoisonError};
+use std::time::Duration;
 
 use sqlx::{PgExecutor, PgPool};
 use tokio::sync::{OwnedSemaphorePermit, Semaphore, broadcast};
+use tokio::time::{Instant, timeout_at};
 use uuid::Uuid;
 
 use super::devices::{DeviceId, authenticate_device};
 use super::error::ApiResult;
 use super::notifications::{Notification, list_notifications};
 use crate::config::ServerConfig;
+use crate::database::apply_timeout;
 
 /// The payload is the device ID.
 pub const ALERTS_CHANNEL: &str = "alerts_changed";
 /// Keeps thousands of sockets that catch up at once from taking the whole pool.
 const MAX_CONCURRENT_OUTBOX_READS: usize = 4;
+const OUTBOX_READ_TIMEOUT: Duration = Duration::from_secs(5);
+const RETRY_DELAY: Duration = Duration::from_secs(2);
 
 /// Signals the devices' sockets on all instances, once the surrounding transaction commits.
 pub async fn announce_alert_changes(
@@ -40,6 +45,7 @@ pub async fn announce_alert_changes(
 /// The sockets of this instance.
 pub struct LiveUpdates {
     senders: Mutex<HashMap<DeviceId, broadcast::Sender<()>>>,
+    max_sockets: usize,
     max_sockets_per_device: usize,
     socket_permits: Arc<Semaphore>,
     outbox_read_permits: Semaphore,
@@ -49,12 +55,14 @@ pub struct Subscription<'a> {
     live_updates: &'a LiveUpdates,
     device_id: DeviceId,
     receiver: broadcast::Receiver<()>,
+    retry_at: Option<Instant>,
 }
 
 impl LiveUpdates {
     pub fn new(config: &ServerConfig) -> Self {
         Self {
             senders: Mutex::default(),
+            max_sockets: config.max_sockets as usize,
             max_sockets_per_device: config.max_sockets_per_device as usize,
             socket_permits: Arc::new(Semaphore::new(config.max_sockets as usize)),
             outbox_read_permits: Semaphore::new(MAX_CONCURRENT_OUTBOX_READS),
@@ -64,6 +72,10 @@ impl LiveUpdates {
     /// Returns `None` at the instance's socket limit.
     pub fn reserve_socket(&self) -> Option<OwnedSemaphorePermit> {
         self.socket_permits.clone().try_acquire_owned().ok()
+    }
+
+    pub fn count_sockets(&self) -> usize {
+        self.max_sockets - self.socket_permits.available_permits()
     }
 
     /// Returns `None` at the device's socket limit.
@@ -76,6 +88,7 @@ impl LiveUpdates {
             live_updates: self,
             device_id,
             receiver: sender.subscribe(),
+            retry_at: None,
         })
     }
 
@@ -99,14 +112,27 @@ impl LiveUpdates {
 impl Subscription<'_> {
     pub async fn wait_for_signal(&mut self) {
         // The only possible error is a lag, which also means that something changed.
-        self.receiver.recv().await.ok();
+        let signal = async { self.receiver.recv().await.ok() };
+        match self.retry_at {
+            Some(retry_at) => timeout_at(retry_at, signal).await.unwrap_or_default(),
+            None => signal.await,
+        };
+        self.retry_at = None;
+    }
+
+    /// Repeats the last signal after a delay, for an outbox that could not be read.
+    pub fn schedule_retry(&mut self) {
+        self.retry_at = Some(Instant::now() + RETRY_DELAY);
     }
 
     /// Fails if the device is not registered, or no longer is.
     pub async fn read_outbox(&self, pool: &PgPool) -> ApiResult<Vec<Notification>> {
         let _permit = self.live_updates.outbox_read_permits.acquire().await;
-        authenticate_device(pool, self.device_id).await?;
-        Ok(list_notifications(pool, self.device_id).await?)
+        let read = async {
+            authenticate_device(pool, self.device_id).await?;
+            Ok(list_notifications(pool, self.device_id).await?)
+        };
+        apply_timeout(OUTBOX_READ_TIMEOUT, read).await
     }
 }
 

@@ -7,8 +7,10 @@ use storefront::{Marketplace, ProductId, ProductKey};
 use super::devices::DeviceId;
 use super::products::build_key;
 
-/// Leaves an hour for the queue and for retries within the promised 6 hours.
-const WATCHED_INTERVAL_HOURS: i32 = 5;
+/// A watched product that goes unchecked for longer is overdue.
+pub const MAX_UNCHECKED_HOURS: i32 = 6;
+/// Leaves an hour for the queue and for retries.
+const WATCHED_INTERVAL_HOURS: i32 = MAX_UNCHECKED_HOURS - 1;
 /// Under 24, so that delays never skip a date.
 const UNWATCHED_INTERVAL_HOURS: i32 = 23;
 const DAYS_AFTER_SHOPPER_CHECK: i32 = 90;
@@ -34,33 +36,47 @@ pub async fn claim_due_product(
     pool: &PgPool,
     marketplace: Marketplace,
 ) -> sqlx::Result<Option<ProductKey>> {
-    let product_id = sqlx::query_scalar!(
-        r#"UPDATE products SET
-               check_attempt_count = check_attempt_count + 1,
-               next_check_at = CASE
-                   WHEN is_watched OR last_shopper_check_at > now() - make_interval(days => $5)
-                   THEN now() + least(
-                       make_interval(mins => $2 << least(check_attempt_count, 10)),
-                       CASE WHEN is_watched THEN make_interval(mins => $3)
-                            ELSE make_interval(hours => $4) END)
-               END
-           WHERE marketplace = $1 AND product_id = (
-               SELECT product_id FROM products
-               WHERE marketplace = $1 AND next_check_at <= now()
-                   AND NOT EXISTS (
-                       SELECT FROM storefront_throttles WHERE scope = $1 AND paused_until > now())
-               ORDER BY is_watched DESC, next_check_at
-               LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED)
-           RETURNING product_id AS "product_id: Text<ProductId>""#,
+    let mut transaction = pool.begin().await?;
+    let Some(product_id) = sqlx::query_scalar!(
+        r#"SELECT product_id AS "product_id: Text<ProductId>" FROM products
+           WHERE marketplace = $1 AND next_check_at <= now()
+               AND NOT EXISTS (
+                   SELECT FROM storefront_throttles WHERE scope = $1 AND paused_until > now())
+           ORDER BY is_watched DESC, next_check_at
+           LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED"#,
         marketplace.code(),
+    )
+    .fetch_optional(&mut *transaction)
+    .await?
+    else {
+        return Ok(None);
+    };
+    // A separate statement sees an alert that was saved just before the lock was taken.
+    sqlx::query!(
+        "UPDATE products SET
+             check_attempt_count = check_attempt_count + 1,
+             is_watched = has_alerts,
+             next_check_at = CASE
+                 WHEN has_alerts OR last_shopper_check_at > now() - make_interval(days => $6)
+                 THEN now() + least(
+                     make_interval(mins => $3 << least(check_attempt_count, 10)),
+                     CASE WHEN has_alerts THEN make_interval(mins => $4)
+                          ELSE make_interval(hours => $5) END)
+             END
+         FROM (SELECT EXISTS (SELECT FROM alerts WHERE marketplace = $1 AND product_id = $2)
+                   AS has_alerts) AS watch_state
+         WHERE marketplace = $1 AND product_id = $2",
+        marketplace.code(),
+        product_id.as_str(),
         FIRST_RETRY_MINUTES,
         MAX_WATCHED_RETRY_MINUTES,
         UNWATCHED_INTERVAL_HOURS,
         DAYS_AFTER_SHOPPER_CHECK,
     )
-    .fetch_optional(pool)
+    .execute(&mut *transaction)
     .await?;
-    Ok(product_id.map(|id| build_key(Text(marketplace), id)))
+    transaction.commit().await?;
+    Ok(Some(build_key(Text(marketplace), product_id)))
 }
 
 /// Records a finished check.
@@ -79,6 +95,7 @@ pub async fn schedule_next_check(
     sqlx::query!(
         "UPDATE products SET
              check_attempt_count = 0,
+             unchecked_since = now(),
              is_watched = has_alerts,
              next_check_at = now() + CASE
                  WHEN has_alerts THEN make_interval(hours => $3)
@@ -104,6 +121,7 @@ pub async fn watch_product(executor: impl PgExecutor<'_>, key: &ProductKey) -> s
     sqlx::query!(
         "UPDATE products SET
              is_watched = true,
+             unchecked_since = now(),
              next_check_at = least(next_check_at, updated_at + make_interval(hours => $3))
          WHERE marketplace = $1 AND product_id = $2 AND NOT is_watched",
         key.marketplace.code(),
@@ -145,6 +163,34 @@ pub async fn list_watched_products(
         marketplace.code(),
     )
     .map(|row| build_key(Text(marketplace), row.id))
+    .fetch_all(pool)
+    .await
+}
+
+pub struct WatchCounts {
+    pub marketplace: Marketplace,
+    pub watched_count: i64,
+    pub overdue_count: i64,
+}
+
+/// Returns one item per marketplace that has a watched product.
+pub async fn count_watched_products(pool: &PgPool) -> sqlx::Result<Vec<WatchCounts>> {
+    // is_watched stays set from the deletion of a product's last alert until its next claim.
+    sqlx::query!(
+        r#"SELECT marketplace AS "marketplace: Text<Marketplace>", count(*) AS "watched_count!",
+               count(*) FILTER (WHERE unchecked_since < now() - make_interval(hours => $1))
+                   AS "overdue_count!"
+           FROM products
+           WHERE is_watched
+               AND (marketplace, product_id) IN (SELECT marketplace, product_id FROM alerts)
+           GROUP BY marketplace ORDER BY marketplace"#,
+        MAX_UNCHECKED_HOURS,
+    )
+    .map(|row| WatchCounts {
+        marketplace: row.marketplace.0,
+        watched_count: row.watched_count,
+        overdue_count: row.overdue_count,
+    })
     .fetch_all(pool)
     .await
 }

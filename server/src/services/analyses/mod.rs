@@ -6,6 +6,9 @@ mod reports;
 mod requests;
 
 pub use model::{AnalysisError, AnalysisStage, AnalysisStatus, StoredResult};
-pub use queue::{ANALYSES_CHANNEL, Claim, LEASE_DURATION, claim_analysis, fail_abandoned_analyses};
+pub use queue::{
+    ANALYSES_CHANNEL, Claim, LEASE_DURATION, claim_analysis, fail_abandoned_analyses,
+    read_queue_status,
+};
 pub use reports::{Analysis, read_analysis, read_latest_analysis};
 pub use requests::{AnalysisRequest, AnalysisTicket, request_analysis};

@@ -98,6 +98,23 @@ pub async fn fail_abandoned_analyses(pool: &PgPool) -> sqlx::Result<u64> {
     Ok(result.rows_affected())
 }
 
+pub struct QueueStatus {
+    pub pending_count: i64,
+    /// The age of the oldest pending analysis, or 0 without one.
+    pub max_age_seconds: f64,
+}
+
+pub async fn read_queue_status(pool: &PgPool) -> sqlx::Result<QueueStatus> {
+    sqlx::query_as!(
+        QueueStatus,
+        r#"SELECT count(*) AS "pending_count!",
+               coalesce(date_part('epoch', now() - min(created_at)), 0) AS "max_age_seconds!"
+           FROM analyses WHERE status = 'pending'"#,
+    )
+    .fetch_one(pool)
+    .await
+}
+
 impl Claim {
     /// Returns false if the claim is no longer held.
     pub async fn renew_lease(&self, pool: &PgPool) -> sqlx::Result<bool> {

@@ -1,5 +1,6 @@
 //! Store requests under the shared request rate, with bounded retries and the pause after blocks.
 
+mod outcomes;
 mod throttle;
 
 use std::time::Duration;
@@ -11,6 +12,8 @@ use storefront::{Client, ClientConfig, FetchError, Image, ProductKey, ProductPag
 use tokio::time::{Instant, sleep, timeout_at};
 
 use crate::config::StorefrontConfig;
+use outcomes::record_outcome;
+pub use outcomes::{Outcome, ScopeOutcomes, list_latest_outcomes};
 use throttle::Throttle;
 
 const MAX_ATTEMPT_COUNT: u32 = 3;
@@ -48,6 +51,7 @@ pub struct Fetched<T> {
 
 pub struct Storefront {
     client: Client,
+    pool: PgPool,
     throttle: Throttle,
 }
 
@@ -59,7 +63,8 @@ impl Storefront {
         };
         Ok(Self {
             client: Client::new(client_config).context("cannot create the HTTP client")?,
-            throttle: Throttle::new(config, pool),
+            throttle: Throttle::new(config, pool.clone()),
+            pool,
         })
     }
 
@@ -91,7 +96,7 @@ impl Storefront {
 
     async fn send_request<T, F: Future<Output = Result<T, FetchError>>>(
         &self,
-        scope: &str,
+        scope: &'static str,
         priority: Priority,
         deadline: Instant,
         send: impl Fn() -> F,
@@ -102,9 +107,12 @@ impl Storefront {
                 .throttle
                 .acquire_slot(scope, priority, deadline)
                 .await?;
-            let result = timeout_at(deadline, send())
-                .await
-                .map_err(|_| StorefrontError::DeadlineExceeded)?;
+            let response = timeout_at(deadline, send()).await;
+            let outcome = response
+                .as_ref()
+                .map_or(Outcome::Timeout, Outcome::from_result);
+            record_outcome(&self.pool, scope, outcome).await?;
+            let result = response.map_err(|_| StorefrontError::DeadlineExceeded)?;
             attempt_count += 1;
             match &result {
                 Err(error) if error.is_retryable() && attempt_count < MAX_ATTEMPT_COUNT => {

@@ -4,20 +4,6 @@ use sqlx::PgPool;
 
 use crate::support::*;
 
-/// Stores `count` products at 50.00 and returns their IDs.
-async fn create_products(app: &TestApp, count: u32) -> Vec<String> {
-    app.execute_sql(&format!(
-        "INSERT INTO products (marketplace, product_id, title, offer_status, current_price,
-             rating_count, reviews_require_sign_in, updated_at)
-         SELECT 'US', 'B0MUG' || 10000 + index, 'Mug', 'new', 50, 0, false, now()
-         FROM generate_series(1, {count}) AS index"
-    ))
-    .await;
-    (1..=count)
-        .map(|index| format!("B0MUG{}", 10_000 + index))
-        .collect()
-}
-
 #[sqlx::test]
 async fn a_saved_alert_has_its_product_and_sparkline(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
@@ -108,7 +94,7 @@ async fn the_push_token_decides_between_watching_and_paused(pool: PgPool) {
 #[sqlx::test]
 async fn the_cap_holds_under_simultaneous_requests(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
-    let product_ids = create_products(&app, 60).await;
+    let product_ids = app.create_products(60).await;
 
     let responses = join_all(product_ids.iter().map(|id| device.save_alert(id, "40"))).await;
 
@@ -126,7 +112,7 @@ async fn the_cap_counts_only_other_armed_alerts(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
     app.watch_product(&device, KETTLE).await;
     app.observe_price(KETTLE, "39.99").await;
-    let product_ids = create_products(&app, 50).await;
+    let product_ids = app.create_products(50).await;
     for product_id in &product_ids {
         device.save_alert(product_id, "40").await.expect_status(200);
     }
@@ -172,4 +158,24 @@ async fn a_device_cannot_read_or_change_anothers_data(pool: PgPool) {
 
     assert_eq!(owner.list_alerts().await, alerts);
     assert_eq!(owner.list_notifications().await, notifications);
+}
+
+#[sqlx::test]
+async fn a_watchlist_of_50_takes_as_many_queries_as_one_of_1(pool: PgPool) {
+    let (app, small_watchlist) = TestApp::start_with_device(pool).await;
+    let full_watchlist = app.register_device().await;
+    let product_ids = app.create_products(50).await;
+    small_watchlist.save_alert(&product_ids[0], "40").await;
+    for product_id in &product_ids {
+        full_watchlist.save_alert(product_id, "40").await;
+    }
+    let instance = app.start_instance(&[QUERY_LOG_SETTING]).await;
+
+    for (device, alert_count) in [(small_watchlist, 1), (full_watchlist, 50)] {
+        let previous_count = instance.count_alert_queries();
+        let alerts = instance.connect_device(&device).list_alerts().await;
+
+        assert_eq!(pluck(&alerts, "id").len(), alert_count);
+        assert_eq!(instance.count_alert_queries() - previous_count, 3);
+    }
 }

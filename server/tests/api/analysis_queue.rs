@@ -116,7 +116,7 @@ async fn a_slow_check_does_not_hold_up_the_next(pool: PgPool) {
     let slow_response = build_html_response("").set_delay(Duration::from_secs(60));
     app.store.serve_product(LAMP, [slow_response]);
     app.store.serve_page(&TestPage::new(KETTLE, "50.00"));
-    tokio::spawn(run_jobs(app.state.clone()));
+    tokio::spawn(run_jobs(app.state.clone(), None));
 
     let slow = device.request_check(LAMP).await.body;
     let fast = device.request_check(KETTLE).await.body;
@@ -131,7 +131,7 @@ async fn shutdown_waits_for_a_running_analysis(pool: PgPool) {
     let page = build_html_response(&TestPage::new(KETTLE, "50.00").to_html());
     app.store
         .serve_product(KETTLE, [page.set_delay(Duration::from_millis(300))]);
-    let jobs = tokio::spawn(run_jobs(app.state.clone()));
+    let jobs = tokio::spawn(run_jobs(app.state.clone(), None));
     device.request_check(KETTLE).await;
     wait_until(async || app.store.count_page_requests().await == 1).await;
 

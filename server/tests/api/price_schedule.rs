@@ -75,6 +75,20 @@ async fn a_product_returns_to_daily_checks_after_its_last_alert(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn retries_of_a_failing_page_end_after_its_last_alert(pool: PgPool) {
+    let (app, device) = TestApp::start_with_device(pool).await;
+    app.watch_product(&device, KETTLE).await;
+    app.store
+        .serve_product(KETTLE, [build_html_response("<html></html>")]);
+    run_checks_after(&app, "91 days").await;
+
+    device.delete(&format!("/alerts/{KETTLE}")).await;
+
+    assert_eq!(run_checks_after(&app, "1 hour").await, 1);
+    assert_eq!(run_checks_after(&app, "30 days").await, 0);
+}
+
+#[sqlx::test]
 async fn a_watched_product_goes_before_an_older_unwatched_one(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool.clone()).await;
     app.check_page(&device, &TestPage::new(LAMP, "15.00")).await;
@@ -166,7 +180,23 @@ async fn overdue_checks_run_when_an_instance_starts(pool: PgPool) {
     app.store.serve_prices(KETTLE, &["39.99"]);
     advance_time(&app, "3 days").await;
 
-    tokio::spawn(run_jobs(app.state.clone()));
+    tokio::spawn(run_jobs(app.state.clone(), None));
 
     wait_until(async || device.list_alerts().await[0]["status"] == "triggered").await;
+}
+
+#[sqlx::test]
+async fn the_cron_tick_keeps_firing_after_the_start(pool: PgPool) {
+    let (app, device) = TestApp::start_with_device(pool).await;
+    app.watch_product(&device, KETTLE).await;
+    let instance = app.start_instance(&[]).await;
+
+    // The run at the start can account for the first round only.
+    for round_count in 1..=3 {
+        advance_time(&app, "5 hours").await;
+        let count_runs = || instance.read_log().matches("checked due prices").count();
+        wait_until(async || count_runs() == round_count).await;
+    }
+
+    assert_eq!(app.store.count_page_requests().await, 4);
 }

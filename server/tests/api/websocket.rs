@@ -86,7 +86,7 @@ async fn catches_up_on_what_happened_without_a_listener(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_client_that_does_not_read_holds_up_no_other(pool: PgPool) {
+async fn a_client_that_does_not_read_holds_up_no_other_and_is_dropped(pool: PgPool) {
     let (app, slow_device) = start_listening(pool).await;
     // About 20 MB of frames, far more than the socket buffers hold.
     app.execute_sql(
@@ -103,6 +103,17 @@ async fn a_client_that_does_not_read_holds_up_no_other(pool: PgPool) {
     app.observe_price(KETTLE, "39.99").await;
 
     assert_eq!(socket.receive_notification().await["price"], "39.99");
+    drop(socket);
+    wait_until(async || app.state.live_updates.count_sockets() == 0).await;
+}
+
+#[sqlx::test]
+async fn closes_a_socket_that_sends_no_first_frame(pool: PgPool) {
+    let (_app, device) = TestApp::start_with_device(pool).await;
+
+    let mut socket = TestSocket::upgrade_connection(&device).await.unwrap();
+
+    assert_eq!(socket.receive_close_code().await, 1008);
 }
 
 #[sqlx::test]

@@ -10,19 +10,20 @@ use fairstar::services::analyses::claim_analysis;
 use fairstar::services::reviews::{NewReview, store_reviews};
 use fairstar::state::{AppState, SharedState};
 use serde_json::{Value, json};
-use sqlx::{AssertSqlSafe, PgPool};
+use sqlx::{AssertSqlSafe, ConnectOptions, PgPool};
 use storefront::Marketplace;
 use tempfile::TempDir;
 use tokio::net::TcpListener;
+use tokio::process::Command;
 use tokio::time::{sleep, timeout};
 
 use super::store::MockStore;
-use super::{ApiClient, TestPage, TestReview};
+use super::{ApiClient, ServerProcess, TestPage, TestReview, build_connected_command};
 
-pub const WAIT_TIMEOUT: Duration = Duration::from_secs(20);
+pub const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
 
-/// Polls `is_done`, for the few tests that run a job's loop rather than its steps.
-pub async fn wait_until(is_done: impl AsyncFn() -> bool) {
+/// Polls `is_done`, for the tests that run a job's loop rather than its steps.
+pub async fn wait_until(mut is_done: impl AsyncFnMut() -> bool) {
     let poll = async {
         while !is_done().await {
             sleep(Duration::from_millis(10)).await;
@@ -85,6 +86,30 @@ impl TestApp {
         (app, device)
     }
 
+    pub fn get_database_url(&self) -> String {
+        self.state.pool.connect_options().to_url_lossy().into()
+    }
+
+    /// A `fairstar` command that uses this app's database and mock store.
+    pub fn build_command(&self, name: &str) -> Command {
+        let (database_url, store_url) = (self.get_database_url(), self.store.get_url());
+        let mut command = build_connected_command(name, &database_url, &store_url);
+        // Parallel tests share PostgreSQL's connection limit.
+        command.env("DATABASE_MAX_CONNECTIONS", "6");
+        command
+    }
+
+    /// Starts a server process that runs all jobs, with a tick every second.
+    pub async fn start_instance(&self, settings: &[(&str, &str)]) -> ServerProcess {
+        let mut command = self.build_command("serve");
+        command.env("JOB_SCHEDULE", "* * * * * *");
+        ServerProcess::start(command.envs(settings.iter().copied())).await
+    }
+
+    pub async fn start_two_instances(&self, settings: &[(&str, &str)]) -> [ServerProcess; 2] {
+        tokio::join!(self.start_instance(settings), self.start_instance(settings)).into()
+    }
+
     pub fn create_unregistered_client(&self) -> ApiClient {
         ApiClient::new(self.base_url.clone())
     }
@@ -144,6 +169,20 @@ impl TestApp {
         check_due_products(&self.state.pool, &self.state.storefront, Marketplace::Us).await
     }
 
+    /// Stores `count` products at 50.00 and returns their IDs.
+    pub async fn create_products(&self, count: u32) -> Vec<String> {
+        self.execute_sql(&format!(
+            "INSERT INTO products (marketplace, product_id, title, offer_status, current_price,
+             rating_count, reviews_require_sign_in, updated_at)
+         SELECT 'US', 'B0MUG' || 10000 + index, 'Mug', 'new', 50, 0, false, now()
+         FROM generate_series(1, {count}) AS index"
+        ))
+        .await;
+        (1..=count)
+            .map(|index| format!("B0MUG{}", 10_000 + index))
+            .collect()
+    }
+
     /// Returns the number of new reviews.
     pub async fn import_reviews(&self, reviews: &[NewReview]) -> usize {
         let mut transaction = self.state.pool.begin().await.unwrap();
@@ -190,6 +229,10 @@ impl TestApp {
             .fetch_one(&self.state.pool)
             .await
             .unwrap()
+    }
+
+    pub async fn wait_for_row_count(&self, source: &str, expected_count: i64) {
+        wait_until(async || self.count_rows(source).await == expected_count).await;
     }
 }
 

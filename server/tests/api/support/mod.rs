@@ -1,12 +1,18 @@
 mod app;
 mod client;
 mod page;
+mod process;
+mod proxy;
+mod smtp;
 mod socket;
 mod store;
 
 pub use app::{TestApp, WAIT_TIMEOUT, wait_until};
 pub use client::{ApiClient, ApiResponse};
 pub use page::{TestPage, TestReview, build_reviews, get_past_date};
+pub use process::{QUERY_LOG_SETTING, ServerProcess, build_connected_command};
+pub use proxy::DatabaseProxy;
+pub use smtp::MockSmtpServer;
 pub use socket::TestSocket;
 pub use store::{ROBOT_CHECK_HTML, build_html_response};
 

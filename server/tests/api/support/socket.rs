@@ -1,22 +1,27 @@
-use futures_util::{SinkExt, StreamExt};
+use std::future::ready;
+
+use futures_util::{SinkExt, StreamExt, TryStreamExt};
 use serde_json::{Value, json};
 use tokio::net::TcpStream;
 use tokio::time::timeout;
 use tokio_tungstenite::tungstenite::{Error, Message};
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
 
-use super::ApiClient;
-use super::app::WAIT_TIMEOUT;
+use super::{ApiClient, WAIT_TIMEOUT};
 
 pub struct TestSocket(WebSocketStream<MaybeTlsStream<TcpStream>>);
 
 impl TestSocket {
+    pub async fn upgrade_connection(client: &ApiClient) -> Result<Self, Error> {
+        let url = client.base_url.replace("http", "ws") + "/ws";
+        Ok(Self(connect_async(url).await?.0))
+    }
+
     /// Opens a socket and sends `first_frame`.
     pub async fn open(client: &ApiClient, first_frame: &str) -> Result<Self, Error> {
-        let url = client.base_url.replace("http", "ws") + "/ws";
-        let (mut stream, _) = connect_async(url).await?;
-        stream.send(Message::text(first_frame)).await?;
-        Ok(Self(stream))
+        let mut socket = Self::upgrade_connection(client).await?;
+        socket.0.send(Message::text(first_frame)).await?;
+        Ok(socket)
     }
 
     pub async fn open_as_device(client: &ApiClient) -> Self {
@@ -55,7 +60,8 @@ impl TestSocket {
     }
 
     async fn receive_message(&mut self) -> Message {
-        let message = timeout(WAIT_TIMEOUT, self.0.next()).await;
+        let mut messages = (&mut self.0).try_filter(|message| ready(!message.is_ping()));
+        let message = timeout(WAIT_TIMEOUT, messages.next()).await;
         message.expect("no frame arrived").unwrap().unwrap()
     }
 }

@@ -17,8 +17,7 @@ use tokio::net::TcpListener;
 use tokio::process::Command;
 use tokio::time::{sleep, timeout};
 
-use super::store::MockStore;
-use super::{ApiClient, ServerProcess, TestPage, TestReview, build_connected_command};
+use super::{ApiClient, MockStore, ServerProcess, TestPage, TestReview, build_connected_command};
 
 pub const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
 

@@ -14,7 +14,7 @@ pub use process::{QUERY_LOG_SETTING, ServerProcess, build_connected_command};
 pub use proxy::DatabaseProxy;
 pub use smtp::MockSmtpServer;
 pub use socket::TestSocket;
-pub use store::{ROBOT_CHECK_HTML, build_html_response};
+pub use store::{MockStore, ROBOT_CHECK_HTML, build_html_response};
 
 pub const KETTLE: &str = "B0KETTLE01";
 pub const LAMP: &str = "B0LAMP0001";

@@ -65,6 +65,10 @@ export async function startDemoBackend(
       STOREFRONT_GATEWAY_URL: controlUrl,
       STOREFRONT_REQUESTS_PER_SECOND: '100',
       IMAGE_CACHE_DIRECTORY: path.join(workingDirectory, 'images'),
+      // The demo contacts no other host, so it sends no operator mail.
+      SMTP_URL: undefined,
+      MAIL_FROM: undefined,
+      MAIL_TO: undefined,
       ...serverEnv,
     },
   };

@@ -69,6 +69,8 @@ async function startTestStack(settings: Settings): Promise<void> {
         MAX_REGISTRATIONS_PER_HOUR: '100000',
         MAX_CHECKS_PER_HOUR: '100000',
         STOREFRONT_REQUESTS_PER_SECOND: '1000',
+        // A running `npm run dev` may hold this port.
+        METRICS_ADDRESS: undefined,
       },
     },
   );

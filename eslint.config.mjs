@@ -57,7 +57,7 @@ export default defineConfig(
         },
         {
           selector:
-            'JSXOpeningElement[name.name=/^(Pressable|Touchable)/]:not(:has(JSXAttribute[name.name="role"]))',
+            'JSXOpeningElement[name.name=/^(Pressable|Touchable)/]:not(:has(JSXAttribute[name.name=/^(role|accessibilityRole)$/]))',
           message: 'A pressable element needs an accessibility role.',
         },
         {

@@ -1,5 +1,12 @@
 import type { KeyValueStorage } from '../src/platform/types';
 
+/** The limit of AsyncStorage's SQLite before Android 12. */
+function assertKeyCount(keys: string[]) {
+  if (keys.length > 999) {
+    throw new Error(`${keys.length} keys exceed the limit of 999 SQL variables.`);
+  }
+}
+
 export class MemoryStorage implements KeyValueStorage {
   readonly items = new Map<string, string>();
 
@@ -8,6 +15,7 @@ export class MemoryStorage implements KeyValueStorage {
   }
 
   async getMany(keys: string[]) {
+    assertKeyCount(keys);
     return Object.fromEntries(keys.map((key) => [key, this.items.get(key) ?? null]));
   }
 
@@ -20,6 +28,7 @@ export class MemoryStorage implements KeyValueStorage {
   }
 
   async removeMany(keys: string[]) {
+    assertKeyCount(keys);
     keys.forEach((key) => this.items.delete(key));
   }
 

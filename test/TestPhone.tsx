@@ -63,8 +63,8 @@ export class TestPhone {
     await this.launch();
   }
 
-  async share(text) {
-    act(() => this.platform.receiveShare(text));
+  async share(...texts) {
+    act(() => this.platform.receiveShare(...texts));
     await advanceTime();
   }
 

@@ -10,8 +10,18 @@ export const UNDO_PERIOD_MS = 6000;
 /** Long enough for a check to pass its stages, or for a sheet to open or close. */
 const SETTLE_TIME_MS = 1000;
 
+/** On iOS a tab has the button role, and differs from other buttons by its selected state. */
+export function getControl(name, role = 'button') {
+  const isTab = (control) => control.props.accessibilityState?.selected !== undefined;
+  const controls = screen
+    .getAllByRole(role === 'tab' ? 'button' : role, { name })
+    .filter((control) => isTab(control) === (role === 'tab'));
+  expect(controls).toHaveLength(1);
+  return controls[0];
+}
+
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(getControl(name, role));
   await advanceTime();
 }
 

@@ -56,6 +56,14 @@ describe('Set Alert', () => {
     expect(phone.server.listAlerts()).toMatchObject([{ targetPrice: '35.00' }]);
   });
 
+  test('closes when a share opens another screen', async () => {
+    const phone = await launchWithAlert();
+    await pressControl(/^Edit alert for/);
+    await phone.share('https://news.example/story');
+    await advanceTime(1000);
+    expect(screen.queryByLabelText('Target price', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('re-arms a triggered alert', async () => {
     const phone = await launchWithAlert();
     await phone.postPrice(HEADPHONES.id, '39.99');
@@ -131,6 +139,24 @@ describe('the Watchlist', () => {
     await phone.restart();
     await advanceTime(UNDO_PERIOD_MS);
     expect(phone.server.listAlerts()).toEqual([]);
+  });
+
+  test('keeps a deleted row away while the list cannot be loaded', async () => {
+    const phone = await launchWithAlert();
+    await deleteRow(HEADPHONES);
+    phone.override('GET /alerts', () => buildProblem(500, 'internal'));
+    await phone.restart();
+    await openTab('Watchlist');
+    await advanceTime(UNDO_PERIOD_MS);
+    expect(queryProductRow(HEADPHONES)).toBeNull();
+  });
+
+  test('stops the refresh spinner when the server turns out to be unreachable', async () => {
+    const phone = await launchWithAlert();
+    phone.override('', () => Promise.reject(new TypeError('Network request failed')));
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await advanceTime();
+    expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
   });
 
   test('keeps an alert that is saved again during its undo period', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAnalysis } from '../dev/api/builders';
-import { LISTED_REPORTS } from '../dev/api/cannedReports';
+import { GREAT_DEAL_REPORT, LISTED_REPORTS } from '../dev/api/cannedReports';
 import {
   BLOCKED_LISTING,
   MISSING_LISTING,
@@ -20,6 +20,7 @@ import {
 } from './actions';
 import { advanceTime, buildProblem, launchPhone, TestPhone } from './TestPhone';
 
+const KETTLE = GREAT_DEAL_REPORT.analysis.product;
 const TRUST_SCORE = /^Trust score/;
 
 function respondWithAnalysis(overrides) {
@@ -69,11 +70,31 @@ describe('the share intake', () => {
     expect(screen.getByText("This doesn't look like a product page.")).toBeOnTheScreen();
   });
 
-  test('leaves a link in the Check field while offline', async () => {
+  test('leaves a link in the Check field while offline, also after a restart', async () => {
     const phone = await launchPhone();
     await phone.setConnected(false);
     await phone.share(HEADPHONES.url);
+    await phone.restart();
     expect(screen.getByLabelText('Product link')).toHaveDisplayValue(HEADPHONES.url);
+  });
+
+  test('checks every share that waited for the app', async () => {
+    const phone = await launchPhone();
+    await phone.share(KETTLE.url, HEADPHONES.url);
+    await settleScreen();
+    await pressControl('Back');
+    expect(queryProductRow(KETTLE)).toBeOnTheScreen();
+    expect(queryProductRow(HEADPHONES)).toBeOnTheScreen();
+  });
+
+  test('checks an offline share that a later one displaced', async () => {
+    const phone = await launchPhone();
+    await phone.setConnected(false);
+    await phone.share(KETTLE.url);
+    await phone.share(HEADPHONES.url);
+    await phone.setConnected(true);
+    await settleScreen();
+    expect(queryProductRow(KETTLE)).toBeOnTheScreen();
   });
 
   test('shows the product ID of a short link once the server has resolved it', async () => {
@@ -170,11 +191,12 @@ describe('Analysis Loading', () => {
     expect(screen.getByLabelText(TRUST_SCORE)).toBeOnTheScreen();
   });
 
-  test('does not open the report after the user has gone back', async () => {
+  test('puts the result in History, without opening it, after the user has gone back', async () => {
     const phone = await launchPhone();
     await phone.share(HEADPHONES.url);
     await pressControl('Back');
     await settleScreen();
     expect(screen.queryByText('Product report')).toBeNull();
+    expect(queryProductRow(HEADPHONES)).toBeOnTheScreen();
   });
 });

@@ -58,6 +58,21 @@ test('a notification for an alert that the user has just deleted is not shown', 
   expect(listShown(phone)).toEqual([]);
 });
 
+test('undoing the delete releases the withheld notification', async () => {
+  const phone = await launchWithAlert();
+  await deleteRow(HEADPHONES);
+  await phone.postPrice(HEADPHONES.id, '39.99');
+  await pressControl('Undo');
+  expect(listShown(phone)).toHaveLength(1);
+});
+
+test('an unanswered banner is still there after a restart', async () => {
+  const phone = await launchWithAlert();
+  await phone.postPrice(HEADPHONES.id, '39.99');
+  await phone.restart();
+  expect(screen.getByText('Price drop: now $39.99')).toBeOnTheScreen();
+});
+
 describe('background fetch', () => {
   test('shows a notification once when two runs overlap', async () => {
     const phone = await dropPriceWhileClosed();

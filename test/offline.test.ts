@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../src/lib/dates';
 import {
+  getControl,
   HEADPHONES,
   launchWithAlert,
   launchWithReport,
@@ -42,7 +43,7 @@ test('a price chart that was viewed before opens from storage', async () => {
   await restartOffline(phone);
   await openSavedReport();
   await pressControl('Price history');
-  expect(screen.getByRole('slider')).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable')).toBeOnTheScreen();
 });
 
 test('a saved report opens without a skeleton while the server is slow', async () => {
@@ -67,7 +68,7 @@ test('a corrupt saved report is explained and loads again when online', async ()
 
 test('new checks are disabled', async () => {
   await (await launchPhone()).setConnected(false);
-  expect(screen.getByRole('button', { name: 'Check' })).toBeDisabled();
+  expect(getControl('Check')).toBeDisabled();
 });
 
 test('saving an alert is disabled', async () => {

@@ -41,7 +41,7 @@ async function dragChart(xs) {
 }
 
 function stepChart(actionName) {
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 test('dragging shows the date and price under the finger', async () => {
@@ -67,7 +67,7 @@ test('dragging across ten years does not render the line again', async () => {
 
 test('a screen reader hears the lowest and highest price', async () => {
   await openChart(SHORT_HISTORY_REPORT);
-  expect(screen.getByRole('slider')).toHaveAccessibleName(
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(
     `Price chart. Lowest $45.00 on ${formatDaysAgo(2)}. Highest $60.00 on ${formatDaysAgo(3)}.`,
   );
 });
@@ -75,7 +75,7 @@ test('a screen reader hears the lowest and highest price', async () => {
 test('a screen reader steps to the previous change', async () => {
   await openChart(SHORT_HISTORY_REPORT);
   stepChart('decrement');
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: `${formatDaysAgo(2)} · $45.00`,
   });
 });

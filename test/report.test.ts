@@ -8,7 +8,7 @@ import {
   SOLID_REPORT,
   USED_OFFER_REPORT,
 } from '../dev/api/cannedReports';
-import { HOUR_MS } from '../src/lib/dates';
+import { HOUR_MS, MINUTE_MS } from '../src/lib/dates';
 import { HEADPHONES, launchWithReport, pressControl, settleScreen } from './actions';
 import { advanceTime, buildProblem } from './TestPhone';
 
@@ -59,6 +59,13 @@ test('a test that lacked data is not shown as zero flags', async () => {
   expect(screen.getByText('burst not tested')).toBeOnTheScreen();
 });
 
+test('reviews that no test could examine are not called unsuspicious', async () => {
+  const testedCounts = { pattern: 0, aiText: 0, burst: 0 };
+  const evidence = { ...SOLID_REPORT.analysis.evidence, testedCounts };
+  await launchWithReport(buildReport({ analysis: buildAnalysis({ evidence, flaggedCount: 0 }) }));
+  expect(screen.getByText(/^These reviews gave our tests too little/)).toBeOnTheScreen();
+});
+
 test('an inflated discount is compared with the history', async () => {
   await launchWithReport();
   expect(
@@ -89,6 +96,15 @@ describe('refreshing', () => {
     await launchWithReport();
     await pressControl('Refresh');
     expect(screen.getByText(/You can refresh it again in 10 min\.$/)).toBeOnTheScreen();
+  });
+
+  test('stops stating the wait once it has passed', async () => {
+    await launchWithReport();
+    await pressControl('Refresh');
+    await advanceTime(11 * MINUTE_MS);
+    expect(
+      screen.getByText(/^Reviews analysed 1[01] min ago\. Tap to refresh\.$/),
+    ).toBeOnTheScreen();
   });
 
   test('shows the new price', async () => {

@@ -11,12 +11,12 @@ export interface FakePlatform extends PlatformAdapters {
   hapticTickCount: number;
   readonly openedUrls: string[];
   readonly sharedTexts: string[];
-  /** Shares `text` to the app, as the store's app would. */
-  receiveShare(text: string): void;
+  /** Shares `texts` to the app, as the store's app would. */
+  receiveShare(...texts: string[]): void;
 }
 
 export function createFakePlatform(storage: KeyValueStorage, transport: Transport): FakePlatform {
-  const shares = new EventQueue<string>();
+  const shares = new EventQueue<string[]>();
   const platform: FakePlatform = {
     osName: 'ios',
     appVersion: 'preview',
@@ -28,7 +28,7 @@ export function createFakePlatform(storage: KeyValueStorage, transport: Transpor
     hapticTickCount: 0,
     openedUrls: [],
     sharedTexts: [],
-    receiveShare: (text) => shares.emit(text),
+    receiveShare: (...texts) => shares.emit(texts),
     readClipboard: async () => platform.clipboardText,
     openUrl: async (url) => {
       platform.openedUrls.push(url);

@@ -60,7 +60,7 @@ captureState('loading-timeout', async (phone) => {
   await editResponse(phone, ANALYSIS_PATH, (analysis) => ({ ...analysis, status: 'pending' }));
   await phone.page.route(/\/products\//, (route) => route.fulfill({ status: 404, json: {} }));
   await shareAndWait(phone, HEADPHONES_URL, 'Checking product');
-  await phone.page.clock.fastForward(30_000);
+  await phone.page.clock.runFor(30_000);
   await phone.getText('This is taking too long').waitFor();
 });
 

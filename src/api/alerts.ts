@@ -13,6 +13,7 @@ import { dismissToast, showToast } from '../store/toast';
 import { useApi } from './ApiContext';
 import { toMarketplaceQuery, type ApiClient } from './client';
 import { isConnectionError } from './errors';
+import { useRequestPermission } from './notificationPermission';
 import { queryKeys } from './queryClient';
 import { savedAlerts } from './savedData';
 import type { Alert } from './types';
@@ -60,14 +61,21 @@ export async function reloadAlerts(queryClient: QueryClient): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: queryKeys.alerts });
 }
 
+function compareNewestFirst(first: Alert, second: Alert): number {
+  return Date.parse(second.createdAt) - Date.parse(first.createdAt);
+}
+
 /** Replaces or removes the cached alert of `product` at once, then reloads the list. */
 function updateCachedAlert(queryClient: QueryClient, product: ProductKey, alert?: Alert): void {
-  queryClient.setQueryData<Alert[]>(queryKeys.alerts, (alerts) => {
-    const otherAlerts = alerts?.filter((other) => !isSameProduct(other, product));
-    const createdLast = (first: Alert, second: Alert): number =>
-      Date.parse(second.createdAt) - Date.parse(first.createdAt);
-    return alert ? otherAlerts?.concat(alert).sort(createdLast) : otherAlerts;
-  });
+  const alerts =
+    queryClient.getQueryData<Alert[]>(queryKeys.alerts) ??
+    queryClient.getQueryData<Alert[] | null>(queryKeys.getSaved(queryKeys.alerts)) ??
+    [];
+  const otherAlerts = alerts.filter((other) => !isSameProduct(other, product));
+  queryClient.setQueryData(
+    queryKeys.alerts,
+    otherAlerts.concat(alert ?? []).sort(compareNewestFirst),
+  );
   void reloadAlerts(queryClient);
 }
 
@@ -106,6 +114,7 @@ export function useSaveAlert(product: ProductKey): UseMutationResult<Alert, Erro
   const api = useApi();
   const queryClient = useQueryClient();
   const { pushGateway } = usePlatform();
+  const requestPermission = useRequestPermission();
   return useMutation({
     scope: ALERT_MUTATION_SCOPE,
     mutationFn: async (targetPrice) => {
@@ -113,8 +122,7 @@ export function useSaveAlert(product: ProductKey): UseMutationResult<Alert, Erro
       dismissToast();
       await sendDeletions(api, queryClient, Infinity);
       if ((await pushGateway.getPermission()) !== 'granted') {
-        const permission = await pushGateway.requestPermission();
-        queryClient.setQueryData(queryKeys.notificationPermission, permission);
+        await requestPermission();
       }
       await api.syncDevice();
       const params = getAlertParams(product);

@@ -2,9 +2,12 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { useMemo } from 'react';
 
 import { serializeProductKey, type ProductKey } from '../lib/productKey';
+import { usePlatform } from '../platform/PlatformContext';
+import { reportWriteFailure } from '../store/persistence';
 import { useApi } from './ApiContext';
 import { toMarketplaceQuery, type ApiClient } from './client';
 import { queryKeys } from './queryClient';
+import { recordView } from './recordView';
 import { requireReport, runAnalysis, type AnalysisProgress } from './runAnalysis';
 import { savedReports } from './savedData';
 import type { Report } from './types';
@@ -31,9 +34,16 @@ export function useRunAnalysis(
 ): UseMutationResult<Report, Error, { url: string; refresh?: boolean }> {
   const api = useApi();
   const queryClient = useQueryClient();
+  const { storage } = usePlatform();
   return useMutation({
     mutationFn: (request) => runAnalysis(api, { ...request, onProgress }),
+    // This also runs if the user has left the screen, so a finished check is never lost.
     onSuccess: (report) => {
+      recordView(report);
+      savedReports
+        .getRecord(serializeProductKey(report))
+        .write(storage, report)
+        .catch(reportWriteFailure);
       queryClient.setQueryData(queryKeys.getReport(report), report);
       // A check also records the current price.
       void queryClient.invalidateQueries({ queryKey: queryKeys.getPrices(report) });

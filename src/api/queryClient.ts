@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { serializeProductKey, type ProductKey } from '../lib/productKey';
 import { ApiError } from './errors';
@@ -8,6 +8,8 @@ const STALE_TIME_MS = 30_000;
 export const queryKeys = {
   alerts: ['alerts'],
   notificationPermission: ['notificationPermission'],
+  /** The copy in storage of the query with `queryKey`. */
+  getSaved: (queryKey: QueryKey) => ['saved', ...queryKey],
   /** The prefix of every query about `product`. */
   getProduct: (product: ProductKey) => ['product', serializeProductKey(product)],
   getReport: (product: ProductKey) => [...queryKeys.getProduct(product), 'report'],

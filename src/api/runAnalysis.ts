@@ -1,3 +1,4 @@
+import { startTimeout } from '../lib/startTimeout';
 import type { ApiClient } from './client';
 import { ApiError } from './errors';
 import { REQUEST_TIMEOUT_MS } from './transport';
@@ -52,12 +53,10 @@ async function pollAnalysis(
 export function runAnalysis(api: ApiClient, request: AnalysisRequest): Promise<Report> {
   const controller = new AbortController();
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
+    const cancelTimeout = startTimeout(REQUEST_TIMEOUT_MS, () => {
       controller.abort();
       reject(new ApiError('timeout'));
-    }, REQUEST_TIMEOUT_MS);
-    pollAnalysis(api, request, controller.signal)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
+    });
+    pollAnalysis(api, request, controller.signal).then(resolve, reject).finally(cancelTimeout);
   });
 }

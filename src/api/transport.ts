@@ -1,3 +1,4 @@
+import { startTimeout } from '../lib/startTimeout';
 import type { Network } from '../platform/types';
 import { ApiError } from './errors';
 
@@ -18,11 +19,11 @@ export async function sendRequest(
   timeoutMs: number,
 ): Promise<Response> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  const cancelTimeout = startTimeout(timeoutMs, () => controller.abort());
   const response = await network
     .fetch(new Request(request, { signal: controller.signal }))
     .catch(() => null)
-    .finally(() => clearTimeout(timer));
+    .finally(cancelTimeout);
   if (!response || isProxyFailure(response)) {
     throw new ApiError(controller.signal.aborted ? 'timeout' : 'offline');
   }

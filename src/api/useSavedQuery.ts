@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { usePlatform } from '../platform/PlatformContext';
 import { reportWriteFailure } from '../store/persistence';
 import type { StoredRecord } from '../store/records';
+import { queryKeys } from './queryClient';
 
 interface SavedQueryOptions<Data> {
   queryKey: QueryKey;
@@ -29,7 +30,7 @@ export function useSavedQuery<Data>(options: SavedQueryOptions<Data>): SavedQuer
   const { storage } = usePlatform();
   const remote = useQuery({ queryKey, queryFn: fetchData });
   const saved = useQuery({
-    queryKey: ['saved', ...queryKey],
+    queryKey: queryKeys.getSaved(queryKey),
     queryFn: () => record.read(storage),
     enabled: remote.data === undefined,
     networkMode: 'always',

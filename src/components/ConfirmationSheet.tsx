@@ -25,7 +25,9 @@ export function ConfirmationSheet(props: ConfirmationSheetProps): ReactElement {
         {props.title}
       </Text>
       <Text color="textMuted">{props.message}</Text>
-      {!!props.error && <Notice tone="warning" icon="alert" isStrong message={props.error} />}
+      {!!props.error && (
+        <Notice tone="warning" icon="alert" isStrong isAnnounced message={props.error} />
+      )}
       <Button
         variant="danger"
         label={props.confirmLabel}

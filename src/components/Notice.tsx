@@ -8,16 +8,21 @@ import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface NoticeProps {
   tone: Tone;
   icon: IconName;
   message: string;
   isStrong?: boolean;
+  /** Has the screen reader speak the message, for the result of an action. */
+  isAnnounced?: boolean;
   onPress?: () => void;
 }
 
-export function Notice({ tone, icon, message, isStrong, onPress }: NoticeProps): ReactElement {
+export function Notice(props: NoticeProps): ReactElement {
+  const { tone, icon, message, isStrong, isAnnounced, onPress } = props;
+  useAnnouncement(isAnnounced ? message : null);
   const colors = useColors();
   const { text, soft } = tones[tone];
   const style = [styles.notice, { backgroundColor: colors[soft] }];

@@ -31,21 +31,18 @@ export function Screen({ header, notice, footer, children }: ScreenProps): React
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.column}>
         {!isOnline && (
-          <View role="alert" style={styles.banner}>
+          <View style={styles.banner}>
             <Notice
               tone="warning"
               icon="cloud-off-outline"
               isStrong
+              isAnnounced={isFocused}
               message="Offline – showing saved data."
             />
           </View>
         )}
         {header}
-        {!!notice && (
-          <View role="alert" aria-live="polite" style={styles.notice}>
-            {notice}
-          </View>
-        )}
+        {!!notice && <View style={styles.notice}>{notice}</View>}
         {children}
         {isFocused && <ToastView bottomInset={footer || hasTabBar ? 0 : insets.bottom} />}
       </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createStylesHook } from '../theme/ThemeContext';
 import { radii } from '../theme/tokens';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TAB_ROLE, Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; description: string }[];
@@ -23,7 +23,7 @@ export function SegmentedControl<Value extends string>({
       {options.map((option) => (
         <Touchable
           key={option.value}
-          role="tab"
+          role={TAB_ROLE}
           aria-label={option.description}
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
@@ -24,13 +25,15 @@ export function Sheet({ isOpen, onClose, children }: SheetProps): ReactElement {
   // Large text or the keyboard can leave too little height. Dragging then scrolls the content
   // instead of closing the sheet, because the two gestures would compete.
   const isScrollable = contentHeight > viewportHeight + 1;
+  // A share or a notification can open another screen, which the sheet must not cover.
+  const isVisible = useIsFocused() && isOpen;
   useEffect(() => {
-    if (isOpen) {
+    if (isVisible) {
       sheetRef.current?.show();
     } else if (sheetRef.current?.isOpen()) {
       sheetRef.current.hide();
     }
-  }, [isOpen]);
+  }, [isVisible]);
 
   return (
     <ActionSheet

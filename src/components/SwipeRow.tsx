@@ -28,7 +28,7 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
   const renderDeleteButton = (): ReactElement => (
     <View aria-hidden style={styles.actions}>
       <Pressable
-        role="button"
+        accessibilityRole="button"
         onPress={onDelete}
         style={({ pressed }) => [styles.deleteButton, pressed && touchStyles.pressed]}
       >
@@ -47,9 +47,10 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
       renderRightActions={renderDeleteButton}
     >
       <View style={surfaceStyle}>
+        {/* This Pressable does not translate `aria-` props for the native view. */}
         <Pressable
-          role="button"
-          aria-label={label}
+          accessibilityRole="button"
+          accessibilityLabel={label}
           accessibilityActions={[{ name: 'activate' }, { name: 'delete', label: 'Delete' }]}
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === 'delete' ? onDelete() : onPress()

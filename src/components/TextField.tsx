@@ -1,30 +1,30 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStylesHook, useColors } from '../theme/ThemeContext';
 import { fonts, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../theme/tokens';
+import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Adds a button that empties the field. */
+  onClear?: () => void;
   error?: string | null;
   isLarge?: boolean;
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, leading, trailing, error, isLarge, ...inputProps } = props;
+  const { label, leading, trailing, onClear, error, isLarge, ...inputProps } = props;
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  useEffect(() => {
-    if (error) {
-      AccessibilityInfo.announceForAccessibility(error);
-    }
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <View style={styles.container}>
@@ -43,6 +43,9 @@ export function TextField(props: TextFieldProps): ReactElement {
           style={[styles.input, isLarge && styles.largeInput]}
           {...inputProps}
         />
+        {onClear && !!inputProps.value && (
+          <IconButton label="Clear text" icon="close" color="textMuted" onPress={onClear} />
+        )}
         {trailing}
       </View>
       {!!error && (

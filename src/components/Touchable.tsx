@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -9,6 +10,9 @@ import {
 } from 'react-native';
 
 import { sizes } from '../theme/tokens';
+
+/** VoiceOver has no tab trait, so on iOS a tab is a button with a selected state. */
+export const TAB_ROLE = Platform.select<Role>({ ios: 'button', default: 'tab' });
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   role: Role;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { TAB_ROLE, Touchable } from '../components/Touchable';
 import { createStylesHook } from '../theme/ThemeContext';
 import { fonts, radii, spacing } from '../theme/tokens';
 import type { TabParams } from './routes';
@@ -34,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={route.name}
             aria-selected={isSelected}
             onPress={selectTab}

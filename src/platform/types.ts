@@ -51,8 +51,8 @@ export interface Network {
 }
 
 export interface ShareSource {
-  /** Emits each text shared to the app exactly once. A share waits until there is a listener. */
-  onShare(listener: (text: string) => void): Unsubscribe;
+  /** Emits each shared text exactly once, oldest first. Shares wait until there is a listener. */
+  onShare(listener: (texts: string[]) => void): Unsubscribe;
 }
 
 export type AppearancePreference = 'system' | 'light' | 'dark';

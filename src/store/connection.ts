@@ -10,7 +10,7 @@ export const useConnectionStore = create<ConnectionState>(() => ({
   isServerReachable: true,
 }));
 
-export function selectIsOnline(state: ConnectionState): boolean {
+function selectIsOnline(state: ConnectionState): boolean {
   return state.isNetworkConnected && state.isServerReachable;
 }
 

@@ -1,21 +1,25 @@
 import { serializeProductKey } from '../lib/productKey';
 import type { KeyValueStorage, Unsubscribe } from '../platform/types';
 import { alertDeletionsRecord, useAlertDeletionStore } from './alertDeletions';
+import { bannersRecord, useBannerStore } from './banners';
 import { historyCollection, replaceHistory, useHistoryStore, type HistoryEntry } from './history';
-import { setLinkDraft } from './linkDraft';
+import { NO_PENDING_LINKS, pendingLinksRecord, usePendingLinksStore } from './pendingLinks';
 import { DEFAULT_SETTINGS, settingsRecord, useSettingsStore } from './settings';
 import { showToast } from './toast';
 
 export async function loadStores(storage: KeyValueStorage): Promise<void> {
-  const [settings, entries, deletions] = await Promise.all([
+  const [settings, entries, deletions, pendingLinks, banners] = await Promise.all([
     settingsRecord.read(storage),
     historyCollection.readAll(storage),
     alertDeletionsRecord.read(storage),
+    pendingLinksRecord.read(storage),
+    bannersRecord.read(storage),
   ]);
   useSettingsStore.setState(settings ?? DEFAULT_SETTINGS);
   replaceHistory(entries);
   useAlertDeletionStore.setState({ deletions: deletions ?? [] });
-  setLinkDraft('');
+  usePendingLinksStore.setState(pendingLinks ?? NO_PENDING_LINKS);
+  useBannerStore.setState({ banners: banners ?? [] });
 }
 
 export function reportWriteFailure(): void {
@@ -47,6 +51,12 @@ export function persistStores(storage: KeyValueStorage): Unsubscribe {
     }),
     useAlertDeletionStore.subscribe(({ deletions }) => {
       alertDeletionsRecord.write(storage, deletions).catch(reportWriteFailure);
+    }),
+    usePendingLinksStore.subscribe((pendingLinks) => {
+      pendingLinksRecord.write(storage, pendingLinks).catch(reportWriteFailure);
+    }),
+    useBannerStore.subscribe(({ banners }) => {
+      bannersRecord.write(storage, banners).catch(reportWriteFailure);
     }),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -5,6 +5,9 @@ import type { KeyValueStorage } from '../platform/types';
 /** A change to a stored shape needs a new version and a migration in `decodeRecord`. */
 const FORMAT_VERSION = 1;
 
+/** Before Android 12, SQLite accepts at most 999 keys in one statement. */
+const MAX_KEYS_PER_CALL = 500;
+
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 
 function encodeRecord(data: unknown): string {
@@ -18,6 +21,16 @@ function decodeRecord<Value>(text: string | null, schema: z.ZodType<Value>): Val
   } catch {
     return null;
   }
+}
+
+function splitKeys(keys: string[]): string[][] {
+  return Array.from({ length: Math.ceil(keys.length / MAX_KEYS_PER_CALL) }, (_, index) =>
+    keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
+  );
+}
+
+async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
+  await Promise.all(splitKeys(keys).map((batch) => storage.removeMany(batch)));
 }
 
 export interface StoredRecord<Value> {
@@ -51,13 +64,16 @@ export function defineCollection<Value>(
   return {
     getRecord: (id) => defineRecord(getKey(id), schema),
     async readAll(storage) {
-      const texts = Object.values(await storage.getMany(await listKeys(storage)));
+      const batches = splitKeys(await listKeys(storage));
+      const results = await Promise.all(batches.map((batch) => storage.getMany(batch)));
+      const texts = results.flatMap((result) => Object.values(result));
       return texts.map((text) => decodeRecord(text, schema)).filter((value) => value !== null);
     },
-    remove: (storage, ids) => storage.removeMany(ids.map(getKey)),
+    remove: (storage, ids) => removeKeys(storage, ids.map(getKey)),
     async removeAllExcept(storage, retainedIds) {
       const retainedKeys = new Set(retainedIds.map(getKey));
-      await storage.removeMany((await listKeys(storage)).filter((key) => !retainedKeys.has(key)));
+      const staleKeys = (await listKeys(storage)).filter((key) => !retainedKeys.has(key));
+      await removeKeys(storage, staleKeys);
     },
   };
 }

@@ -152,14 +152,13 @@ export function AlertForm({
         />
       )}
       {isOnline && saveAlert.error && (
-        <View role="alert" aria-live="polite">
-          <Notice
-            tone="danger"
-            icon="alert-circle"
-            isStrong
-            message={describeSaveError(saveAlert.error)}
-          />
-        </View>
+        <Notice
+          tone="danger"
+          icon="alert-circle"
+          isStrong
+          isAnnounced
+          message={describeSaveError(saveAlert.error)}
+        />
       )}
       <Button
         label={saveAlert.isPending ? 'Saving…' : 'Save alert'}

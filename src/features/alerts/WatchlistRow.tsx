@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { pickProductKey } from '../../lib/productKey';
 import { openAboveTabs } from '../../navigation/routes';
 import { dequeueAlertDeletion, enqueueAlertDeletion } from '../../store/alertDeletions';
+import { useClock } from '../../store/clock';
 import { showToast, TOAST_DURATION_MS } from '../../store/toast';
 import { useMoneyFormatter } from '../../store/useMoneyFormatter';
 import { sizes, spacing } from '../../theme/tokens';
@@ -31,8 +32,9 @@ export const WatchlistRow = memo(function WatchlistRow(props: WatchlistRowProps)
   const cardStyles = useCardStyles();
   const trackEvent = useTrackEvent();
   const formatPrice = useMoneyFormatter(product.currency);
+  useClock();
   const badge = STATUS_BADGES[alert.status];
-  const remark = describeRowStatus(alert, formatPrice);
+  const statusMessage = describeRowStatus(alert, formatPrice);
   const price =
     product.offerStatus === 'new' && product.currentPrice
       ? formatPrice(product.currentPrice)
@@ -47,7 +49,7 @@ export const WatchlistRow = memo(function WatchlistRow(props: WatchlistRowProps)
 
   return (
     <SwipeRow
-      label={`${product.title}. ${badge.label}. Now ${price}, target ${target}. ${remark ?? ''}`}
+      label={`${product.title}. ${badge.label}. Now ${price}, target ${target}. ${statusMessage ?? ''}`}
       onPress={() => openAboveTabs('Report', pickProductKey(alert))}
       onDelete={deleteAlert}
       surfaceStyle={cardStyles.surface}
@@ -79,9 +81,9 @@ export const WatchlistRow = memo(function WatchlistRow(props: WatchlistRowProps)
             <Sparkline points={alert.sparkline} width={SPARKLINE_WIDTH} height={32} />
           </View>
         </StatRow>
-        {remark && (
+        {statusMessage && (
           <Text variant="caption" color={alert.status === 'triggered' ? 'primary' : 'warning'}>
-            {remark}
+            {statusMessage}
           </Text>
         )}
       </View>

@@ -15,10 +15,10 @@ import { Centered, ListGap, Screen, useScrollProps } from '../../components/Scre
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { openTab } from '../../navigation/routes';
-import { getIsOnline } from '../../store/connection';
+import { useIsOnline } from '../../store/connection';
 import { showToast } from '../../store/toast';
 import { useColors } from '../../theme/ThemeContext';
-import { useManagePermission } from '../notifications/useNotificationPermission';
+import { useManagePermission } from '../../api/notificationPermission';
 import { AlertSheet } from './AlertSheet';
 import { NOTIFICATIONS_OFF_HINT } from './describeAlert';
 import { WatchlistRow } from './WatchlistRow';
@@ -55,6 +55,7 @@ function EmptyWatchlist(): ReactElement {
 }
 
 export function WatchlistScreen(): ReactElement {
+  const isOnline = useIsOnline();
   const colors = useColors();
   const scrollProps = useScrollProps();
   const managePermission = useManagePermission();
@@ -73,8 +74,8 @@ export function WatchlistScreen(): ReactElement {
 
   const refreshAlerts = async (): Promise<void> => {
     setIsRefreshing(true);
-    // Offline, the query would wait for a connection while the spinner stayed on screen.
-    const hasFailed = !getIsOnline() || (await refetch()).isError;
+    // Offline, the query waits for a connection, so the spinner does not wait for the query.
+    const hasFailed = !isOnline || (await refetch()).isError;
     setIsRefreshing(false);
     if (hasFailed) {
       showToast({ message: 'Couldn’t refresh your watchlist.' });
@@ -113,7 +114,7 @@ export function WatchlistScreen(): ReactElement {
         ItemSeparatorComponent={ListGap}
         refreshControl={
           <RefreshControl
-            refreshing={isRefreshing}
+            refreshing={isRefreshing && isOnline}
             onRefresh={refreshAlerts}
             tintColor={colors.primary}
             colors={[colors.primary]}

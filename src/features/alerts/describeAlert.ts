@@ -43,7 +43,7 @@ export function describeAlert(alert: Alert, formatPrice: MoneyFormatter): Notice
   return { icon, tone, message: messages[alert.status], isStrong: true };
 }
 
-/** The line under a Watchlist row's prices, or null if the row needs no remark. */
+/** The line under a Watchlist row's prices, or null if the row needs none. */
 export function describeRowStatus(alert: Alert, formatPrice: MoneyFormatter): string | null {
   const { product } = alert;
   if (alert.status === 'triggered') {

@@ -1,14 +1,28 @@
 import { useEffect } from 'react';
 
 import { useSendDueDeletions } from '../../api/alerts';
+import { usePlatform } from '../../platform/PlatformContext';
 import { useAlertDeletionStore } from '../../store/alertDeletions';
 import { useIsOnline } from '../../store/connection';
+import { collectNotifications } from '../notifications/collectNotifications';
 
 /** Sends each queued deletion when its undo period has ended and the app is online. */
 export function useAlertDeletionQueue(): void {
   const deletions = useAlertDeletionStore((state) => state.deletions);
   const isOnline = useIsOnline();
   const { mutate, isPending } = useSendDueDeletions();
+  const platform = usePlatform();
+
+  // A queued deletion withholds its alert's notification, which is due if the alert is restored.
+  useEffect(
+    () =>
+      useAlertDeletionStore.subscribe((state, previousState) => {
+        if (state.deletions.length < previousState.deletions.length) {
+          collectNotifications(platform).catch(() => null);
+        }
+      }),
+    [platform],
+  );
 
   useEffect(() => {
     if (!isOnline || isPending || deletions.length === 0) {

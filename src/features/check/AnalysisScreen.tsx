@@ -16,7 +16,7 @@ import { parseLink } from '../../lib/link';
 import { pickProductKey, type ProductKey } from '../../lib/productKey';
 import { openAboveTabs, openTab, type ScreenProps } from '../../navigation/routes';
 import { useIsOnline } from '../../store/connection';
-import { setLinkDraft } from '../../store/linkDraft';
+import { setLinkDraft } from '../../store/pendingLinks';
 import { ReportSkeleton } from '../report/ReportSkeleton';
 import { describeFailure } from './describeFailure';
 import { StageList } from './StageList';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
@@ -9,7 +9,7 @@ import { TextField } from '../../components/TextField';
 import { parseLink } from '../../lib/link';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useIsOnline } from '../../store/connection';
-import { setLinkDraft, useLinkDraftStore } from '../../store/linkDraft';
+import { setLinkDraft, usePendingLinksStore } from '../../store/pendingLinks';
 import { startCheck } from './startCheck';
 
 const PROBLEM_MESSAGES = {
@@ -21,7 +21,7 @@ const PROBLEM_MESSAGES = {
 export function LinkForm(): ReactElement {
   const { readClipboard } = usePlatform();
   const isOnline = useIsOnline();
-  const text = useLinkDraftStore((state) => state.text);
+  const text = usePendingLinksStore((state) => state.draft);
   // A problem belongs to one text, so it disappears when the user or a share replaces that text.
   const [problem, setProblem] = useState<{ text: string; kind: keyof typeof PROBLEM_MESSAGES }>();
   const problemKind = problem?.text === text ? problem.kind : null;
@@ -61,16 +61,7 @@ export function LinkForm(): ReactElement {
         onSubmitEditing={() => submitText(text)}
         error={problemKind && PROBLEM_MESSAGES[problemKind]}
         leading={<Icon name="link-variant" />}
-        trailing={
-          text !== '' && (
-            <IconButton
-              label="Clear link"
-              icon="close"
-              color="textMuted"
-              onPress={() => setLinkDraft('')}
-            />
-          )
-        }
+        onClear={() => setLinkDraft('')}
       />
       {problemKind === 'unsupportedLink' && (
         <Notice

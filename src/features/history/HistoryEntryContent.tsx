@@ -1,3 +1,4 @@
+import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { ProductImage } from '../../components/ProductImage';
 import { ScoreRing } from '../../components/ScoreDial';
 import { Text } from '../../components/Text';
 import { formatRecentTime } from '../../lib/dates';
+import { useClock } from '../../store/clock';
 import type { HistoryEntry } from '../../store/history';
 import { useMoneyFormatter } from '../../store/useMoneyFormatter';
 import { tones } from '../../theme/colors';
@@ -14,12 +16,13 @@ import { spacing } from '../../theme/tokens';
 import { VERDICT_STYLES } from '../report/labels';
 
 export function describeEntry(entry: HistoryEntry): string {
-  const { title, score, verdict, hasWarning, viewedAt } = entry;
+  const { title, score, verdict, hasWarning } = entry;
   const result = verdict ? `${verdict}, ${score} out of 100` : 'No score';
-  return `${title}. ${result}${hasWarning ? ', with a warning' : ''}. Viewed ${formatRecentTime(viewedAt)}`;
+  return `${title}. ${result}${hasWarning ? ', with a warning' : ''}. Viewed ${moment(entry.viewedAt).format('MMMM D')}`;
 }
 
 export function HistoryEntryContent({ entry }: { entry: HistoryEntry }): ReactElement {
+  useClock();
   const formatPrice = useMoneyFormatter(entry.currency);
   const tone = entry.verdict ? VERDICT_STYLES[entry.verdict].tone : 'neutral';
   const details = [entry.price && formatPrice(entry.price), formatRecentTime(entry.viewedAt)];

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Divider } from '../../components/Card';
 import { SwipeRow } from '../../components/SwipeRow';
@@ -18,6 +18,8 @@ interface HistoryRowProps {
 }
 
 function deleteEntry(entry: HistoryEntry): void {
+  // The keyboard of the search field would cover the Undo button.
+  Keyboard.dismiss();
   removeHistoryEntry(entry);
   showToast({ message: 'Removed from history', onUndo: () => saveHistoryEntry(entry) });
 }

@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { Button, IconButton, TextButton } from '../../components/Button';
+import { Button, TextButton } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Header';
@@ -41,16 +41,7 @@ function HistoryList({ entries }: { entries: HistoryEntry[] }): ReactElement {
           value={query}
           onChangeText={setQuery}
           leading={<Icon name="magnify" />}
-          trailing={
-            query !== '' && (
-              <IconButton
-                label="Clear search"
-                icon="close"
-                color="textMuted"
-                onPress={() => setQuery('')}
-              />
-            )
-          }
+          onClear={() => setQuery('')}
         />
       </View>
       <SectionList

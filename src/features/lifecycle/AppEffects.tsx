@@ -5,7 +5,9 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { persistStores } from '../../store/persistence';
 import { useAlertDeletionQueue } from '../alerts/useAlertDeletionQueue';
 import { useLiveUpdates } from '../notifications/useLiveUpdates';
+import { useShareBacklog } from '../share/useShareBacklog';
 import { useShareIntake } from '../share/useShareIntake';
+import { useClockUpdates } from './useClockUpdates';
 import { useConnectionMonitor } from './useConnectionMonitor';
 import { useDeviceSync } from './useDeviceSync';
 import { useSavedDataPruning } from './useSavedDataPruning';
@@ -21,6 +23,8 @@ export function AppEffects(): null {
   useAlertDeletionQueue();
   useSavedDataPruning();
   useShareIntake();
+  useShareBacklog();
+  useClockUpdates();
   useMountEvent('appOpened');
   return null;
 }

@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { reloadAlerts } from '../../api/alerts';
 import { useApi } from '../../api/ApiContext';
 import { useSettingsStore } from '../../store/settings';
-import { useNotificationPermission } from '../notifications/useNotificationPermission';
+import { useNotificationPermission } from '../../api/notificationPermission';
 
 /**
  * Tells the server the notification permission and analytics choice at launch and on each change.

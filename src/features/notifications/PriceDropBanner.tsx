@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useCallback, useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,10 +11,11 @@ import { IconCircle } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { pickProductKey } from '../../lib/productKey';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { pickProductKey, type ProductKey } from '../../lib/productKey';
 import { openAboveTabs } from '../../navigation/routes';
 import { usePlatform } from '../../platform/PlatformContext';
-import type { PushNotification } from '../../platform/types';
+import { dismissBanner, enqueueBanner, useBannerStore } from '../../store/banners';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { durations, radii, spacing } from '../../theme/tokens';
 
@@ -28,35 +29,33 @@ export function PriceDropBanner(): ReactElement | null {
   const { pushGateway } = usePlatform();
   const queryClient = useQueryClient();
   const trackEvent = useTrackEvent();
-  const [queue, setQueue] = useState<PushNotification[]>([]);
+  const notification = useBannerStore((state) => state.banners[0]);
+  useAnnouncement(notification && `${notification.title}. ${notification.body}`);
 
   const openNotification = useCallback(
-    (notification: PushNotification) => {
+    (product: ProductKey) => {
       trackEvent('notificationOpened');
-      void queryClient.invalidateQueries({ queryKey: queryKeys.getProduct(notification) });
-      openAboveTabs('Report', pickProductKey(notification));
+      void queryClient.invalidateQueries({ queryKey: queryKeys.getProduct(product) });
+      openAboveTabs('Report', pickProductKey(product));
     },
     [queryClient, trackEvent],
   );
 
   useEffect(
     () =>
-      pushGateway.onNotification(({ type, notification }) => {
-        if (type === 'opened') {
-          openNotification(notification);
+      pushGateway.onNotification((event) => {
+        if (event.type === 'opened') {
+          openNotification(event.notification);
         } else {
-          setQueue((notifications) => [...notifications, notification]);
-          AccessibilityInfo.announceForAccessibility(`${notification.title}. ${notification.body}`);
+          enqueueBanner(event.notification);
         }
       }),
     [pushGateway, openNotification],
   );
 
-  const [notification] = queue;
   if (!notification) {
     return null;
   }
-  const dismissBanner = (): void => setQueue((notifications) => notifications.slice(1));
   const openBanner = (): void => {
     dismissBanner();
     openNotification(notification);

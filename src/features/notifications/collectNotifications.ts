@@ -4,7 +4,7 @@ import { deviceIdRecord } from '../../store/device';
 import { DEFAULT_SETTINGS, settingsRecord } from '../../store/settings';
 import { deliverNotification } from './deliverNotification';
 
-/** The background fetch task. It needs no mounted app. */
+/** Shows every pending notification. It needs no mounted app, so background fetch can call it. */
 export async function collectNotifications(platform: PlatformAdapters): Promise<void> {
   const deviceId = await deviceIdRecord.read(platform.storage);
   // Without permission the system would discard a notification; it waits for the app to open.

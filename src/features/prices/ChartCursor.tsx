@@ -101,7 +101,7 @@ export function ChartCursor(props: ChartCursorProps): ReactElement {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={summary}
         aria-valuetext={label}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -23,7 +23,7 @@ interface ChartPlotProps {
 /** The static layer of the chart. It does not render during a drag. */
 export function ChartPlot({ geometry, axis, references, width }: ChartPlotProps): ReactElement {
   const colors = useColors();
-  const spanPlot = (price: number): Record<'x1' | 'x2' | 'y1' | 'y2', number> => ({
+  const getLineCoordinates = (price: number): Record<'x1' | 'x2' | 'y1' | 'y2', number> => ({
     x1: 0,
     x2: width,
     y1: axis.getY(price),
@@ -33,13 +33,13 @@ export function ChartPlot({ geometry, axis, references, width }: ChartPlotProps)
     <View style={StyleSheet.absoluteFill}>
       <Svg width={width} height={PLOT_HEIGHT}>
         {axis.ticks.map((price) => (
-          <Line key={price} {...spanPlot(price)} stroke={colors.border} />
+          <Line key={price} {...getLineCoordinates(price)} stroke={colors.border} />
         ))}
         <Path d={geometry.areaPath} fill={colors.primary} fillOpacity={0.1} />
         {references.map(({ label, price, tone, dashPattern }) => (
           <Line
             key={label}
-            {...spanPlot(price)}
+            {...getLineCoordinates(price)}
             stroke={colors[tones[tone].graphic]}
             strokeWidth={1.5}
             strokeDasharray={dashPattern}

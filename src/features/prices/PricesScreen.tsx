@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { radii, sizes } from '../../theme/tokens';
 import { AlertButton } from '../alerts/AlertButton';
 import { AlertSheet } from '../alerts/AlertSheet';
-import { ReportGate } from '../report/ReportGate';
+import { ReportLoader } from '../report/ReportLoader';
 import { PLOT_HEIGHT } from './chartGeometry';
 import { CurrentPrice } from './CurrentPrice';
 import { PriceHistory } from './PriceHistory';
@@ -76,8 +76,8 @@ function PricesView({ report }: { report: Report }): ReactElement {
 export function PricesScreen({ route }: ScreenProps<'Prices'>): ReactElement {
   useMountEvent('priceChartViewed');
   return (
-    <ReportGate title={TITLE} product={route.params}>
+    <ReportLoader title={TITLE} product={route.params}>
       {(report) => <PricesView report={report} />}
-    </ReportGate>
+    </ReportLoader>
   );
 }

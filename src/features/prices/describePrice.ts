@@ -50,9 +50,13 @@ export function describeDeal(product: Product, summary: PriceSummary): string {
   if (summary.isUnchanged) {
     return `The price hasn’t changed ${describePeriod(summary)}.`;
   }
-  return summary.cheaperThanPercent
-    ? `Cheaper than on ${summary.cheaperThanPercent}% of days ${describePeriod(summary)}.`
-    : `At or near its highest price ${describePeriod(summary)}.`;
+  const period = describePeriod(summary);
+  if (summary.cheaperThanPercent) {
+    return `Cheaper than on ${summary.cheaperThanPercent}% of days ${period}.`;
+  }
+  return summary.dealLabel === 'AboveAverage'
+    ? `It has rarely or never cost more ${period}.`
+    : `This is about its usual price ${period}.`;
 }
 
 /** Compares the store's struck-through list price with the recorded history. */

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { useAlert } from '../../api/alerts';
 import { useRunAnalysis } from '../../api/analyses';
+import { recordView } from '../../api/recordView';
 import type { Report } from '../../api/types';
 import { Button, IconButton } from '../../components/Button';
 import { StackHeader } from '../../components/Header';
@@ -10,20 +11,21 @@ import { Notice } from '../../components/Notice';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { isSameProduct, pickProductKey } from '../../lib/productKey';
 import { openAboveTabs, type ScreenProps } from '../../navigation/routes';
+import { useClock } from '../../store/clock';
 import { useIsOnline } from '../../store/connection';
 import { useMoneyFormatter } from '../../store/useMoneyFormatter';
 import { AlertButton } from '../alerts/AlertButton';
 import { AlertSheet } from '../alerts/AlertSheet';
 import { describeAlert } from '../alerts/describeAlert';
-import { describeStatus } from './describeStatus';
+import { describeAge, describeRefresh } from './describeStatus';
 import { PriceCard } from './PriceCard';
 import { RedFlags } from './RedFlags';
-import { ReportGate } from './ReportGate';
+import { ReportLoader } from './ReportLoader';
 import { ReportHeader } from './ReportHeader';
 import { ReviewBreakdown } from './ReviewBreakdown';
 import { ScoreCard } from './ScoreCard';
 import { StorefrontRatings } from './StorefrontRatings';
-import { useRecordView, useReportActions } from './useReportActions';
+import { useReportActions } from './useReportActions';
 
 const TITLE = 'Product report';
 
@@ -61,10 +63,11 @@ function ReportView({
   const alert = useAlert(report);
   const formatPrice = useMoneyFormatter(product.currency);
   const { openInStorefront, shareReport } = useReportActions(report);
-  const { mutate, isPending, error } = useRunAnalysis();
+  const refresh = useRunAnalysis();
+  const now = useClock();
   const [isAlertSheetOpen, setIsAlertSheetOpen] = useState(false);
   const openAlertSheet = (): void => setIsAlertSheetOpen(true);
-  useRecordView(report);
+  useEffect(() => recordView(report), [report]);
 
   const showSubstitute = (newReport: Report): void => {
     if (!isSameProduct(newReport, report)) {
@@ -72,8 +75,9 @@ function ReportView({
     }
   };
   const startRefresh = (): void =>
-    mutate({ url: product.url, refresh: true }, { onSuccess: showSubstitute });
-  const status = describeStatus(report, { isPending, error, isOnline, startRefresh });
+    refresh.mutate({ url: product.url, refresh: true }, { onSuccess: showSubstitute });
+  const refreshNotice = isOnline ? describeRefresh(report, refresh, now) : null;
+  const ageNotice = refreshNotice ? null : describeAge(report, isOnline, startRefresh);
 
   return (
     <Screen
@@ -82,13 +86,13 @@ function ReportView({
           <IconButton
             label="Refresh"
             icon="refresh"
-            disabled={!isOnline || isPending}
+            disabled={!isOnline || refresh.isPending}
             onPress={startRefresh}
           />
           <IconButton label="Share report" icon="export-variant" onPress={shareReport} />
         </StackHeader>
       }
-      notice={(isPending || error) && status && <Notice {...status} />}
+      notice={refreshNotice && <Notice {...refreshNotice} isAnnounced />}
       footer={
         <>
           <AlertButton product={product} alert={alert} onPress={openAlertSheet} />
@@ -104,7 +108,7 @@ function ReportView({
     >
       <ScrollContent>
         <ReportHeader product={product} />
-        {!isPending && !error && status && <Notice {...status} />}
+        {ageNotice && <Notice {...ageNotice} />}
         {isSubstitute && (
           <Notice
             tone="warning"
@@ -126,8 +130,8 @@ function ReportView({
 
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   return (
-    <ReportGate title={TITLE} product={route.params}>
+    <ReportLoader title={TITLE} product={route.params}>
       {(report) => <ReportView report={report} isSubstitute={route.params.isSubstitute} />}
-    </ReportGate>
+    </ReportLoader>
   );
 }

@@ -11,7 +11,7 @@ export interface VerdictWarning {
   reviewFilter: Partial<ReviewFilter>;
 }
 
-export function isPartialSample(report: Report): boolean {
+function isPartialSample(report: Report): boolean {
   return report.product.reviewCount > report.reviewsAnalysed;
 }
 
@@ -21,6 +21,9 @@ function describeFinding({ note, flaggedCount, evidence }: Report): string {
   }
   if (evidence.warnings.includes('highFlaggedShare')) {
     return 'Many reviews look suspect.';
+  }
+  if (FLAGS.every((flag) => evidence.testedCounts[flag] === 0)) {
+    return 'These reviews gave our tests too little to work with.';
   }
   return flaggedCount === 0 ? 'No review looks suspect.' : 'Most reviews look genuine.';
 }

@@ -1,10 +1,6 @@
-import { useEffect } from 'react';
-
 import { useTrackEvent } from '../../api/events';
 import type { Report } from '../../api/types';
-import { pickProductKey } from '../../lib/productKey';
 import { usePlatform } from '../../platform/PlatformContext';
-import { saveHistoryEntry } from '../../store/history';
 import { showToast } from '../../store/toast';
 import { useMoneyFormatter, type MoneyFormatter } from '../../store/useMoneyFormatter';
 import { describeMissingScore, describeVerdict, listWarnings } from './describeScore';
@@ -50,23 +46,4 @@ export function useReportActions(report: Report): {
         .catch(() => showToast({ message: 'Couldn’t share this report.' }));
     },
   };
-}
-
-export function useRecordView(report: Report): void {
-  useEffect(() => {
-    const { title, imageUrl, currentPrice, currency } = report.product;
-    saveHistoryEntry({
-      ...pickProductKey(report),
-      analysisId: report.id,
-      analysedAt: report.createdAt,
-      viewedAt: new Date().toISOString(),
-      score: report.score,
-      verdict: report.verdict,
-      hasWarning: report.evidence.warnings.length > 0,
-      price: currentPrice,
-      title,
-      imageUrl,
-      currency,
-    });
-  }, [report]);
 }

@@ -15,7 +15,7 @@ import { Text } from '../../components/Text';
 import { formatInteger } from '../../lib/text';
 import type { ScreenProps, StackParams } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
-import { ReportGate } from '../report/ReportGate';
+import { ReportLoader } from '../report/ReportLoader';
 import { ReviewCard } from './ReviewCard';
 import { ReviewFilters } from './ReviewFilters';
 
@@ -123,9 +123,9 @@ function ReviewList({
 export function ReviewsScreen({ route }: ScreenProps<'Reviews'>): ReactElement {
   useMountEvent('reviewsViewed');
   return (
-    <ReportGate title={TITLE} product={route.params}>
+    <ReportLoader title={TITLE} product={route.params}>
       {(report) => <ReviewList report={report} params={route.params} />}
-    </ReportGate>
+    </ReportLoader>
   );
 }
 

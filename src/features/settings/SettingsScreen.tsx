@@ -12,10 +12,7 @@ import { navigationRef } from '../../navigation/routes';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { AppearancePreference, NotificationPermission } from '../../platform/types';
 import { updateSettings, useSettingsStore } from '../../store/settings';
-import {
-  useManagePermission,
-  useNotificationPermission,
-} from '../notifications/useNotificationPermission';
+import { useManagePermission, useNotificationPermission } from '../../api/notificationPermission';
 import { DeleteDataSheet } from './DeleteDataSheet';
 import { OptionSheet, type Option } from './OptionSheet';
 

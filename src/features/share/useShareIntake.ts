@@ -5,18 +5,27 @@ import { parseLink } from '../../lib/link';
 import { openAboveTabs, openTab } from '../../navigation/routes';
 import { usePlatform } from '../../platform/PlatformContext';
 import { getIsOnline } from '../../store/connection';
-import { setLinkDraft } from '../../store/linkDraft';
+import { addToBacklog, setLinkDraft, usePendingLinksStore } from '../../store/pendingLinks';
 import { startCheck } from '../check/startCheck';
 
-function handleSharedText(text: string): void {
-  if (parseLink(text).kind === 'unsupported') {
+function hasSupportedLink(text: string): boolean {
+  return parseLink(text).kind !== 'unsupported';
+}
+
+/** The latest share gets the screen. The links that it displaces go to the backlog. */
+function handleSharedTexts(texts: string[]): void {
+  const latestText = texts.at(-1) ?? '';
+  const displacedTexts = texts.slice(0, -1);
+  if (!hasSupportedLink(latestText)) {
     openAboveTabs('UnsupportedShare', undefined);
   } else if (getIsOnline()) {
-    startCheck(text);
+    startCheck(latestText);
   } else {
-    setLinkDraft(text);
+    displacedTexts.push(usePendingLinksStore.getState().draft);
+    setLinkDraft(latestText);
     openTab('Check');
   }
+  addToBacklog(displacedTexts.filter((text) => text !== latestText && hasSupportedLink(text)));
 }
 
 /** The one intake for text from the Android share intent and the iOS share extension. */
@@ -25,9 +34,9 @@ export function useShareIntake(): void {
   const trackEvent = useTrackEvent();
   useEffect(
     () =>
-      shareSource.onShare((text) => {
+      shareSource.onShare((texts) => {
         trackEvent('shareReceived');
-        handleSharedText(text);
+        handleSharedTexts(texts);
       }),
     [shareSource, trackEvent],
   );

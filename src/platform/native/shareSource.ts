@@ -4,13 +4,13 @@ import { createBufferedEmitter } from './bufferedEmitter';
 import NativeShareQueue from './specs/NativeShareQueue';
 
 export function createShareSource(): ShareSource {
-  const shares = createBufferedEmitter<string>();
+  const shares = createBufferedEmitter<string[]>();
 
   async function drainQueue(): Promise<void> {
     // Without a listener the share stays in the native queue, which on iOS outlives the process.
     if (!shares.hasListeners()) return;
     const texts = await NativeShareQueue.dequeueAll();
-    texts.forEach(shares.emit);
+    if (texts.length > 0) shares.emit(texts);
   }
 
   // Android resumes the activity after each intent. On iOS the user may open the app manually.

@@ -12,14 +12,14 @@ import type { ProductKey } from '../../lib/productKey';
 import { openTab } from '../../navigation/routes';
 import { ReportSkeleton } from './ReportSkeleton';
 
-interface ReportGateProps {
+interface ReportLoaderProps {
   title: string;
   product: ProductKey;
   children: (report: Report) => ReactNode;
 }
 
 /** Renders `children` with the product's report, or a screen that explains its absence. */
-export function ReportGate({ title, product, children }: ReportGateProps): ReactElement {
+export function ReportLoader({ title, product, children }: ReportLoaderProps): ReactElement {
   const { data, isLoading, isUnavailable, error, refetch } = useReport(product);
   if (data) {
     return <>{children(data)}</>;

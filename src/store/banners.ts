@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import type { PushNotification } from '../platform/types';
+import { defineRecord } from './records';
+
+const MAX_BANNER_COUNT = 50;
+
+export const bannersRecord = defineRecord<PushNotification[]>(
+  'banners',
+  z.array(
+    z.object({
+      id: z.string(),
+      title: z.string(),
+      body: z.string(),
+      productId: z.string(),
+      marketplace: z.string(),
+    }),
+  ),
+);
+
+/** Foreground notifications that the user has not answered. The server will not repeat them. */
+export const useBannerStore = create<{ banners: PushNotification[] }>(() => ({ banners: [] }));
+
+export function enqueueBanner(notification: PushNotification): void {
+  useBannerStore.setState(({ banners }) => ({
+    banners: [...banners, notification].slice(-MAX_BANNER_COUNT),
+  }));
+}
+
+export function dismissBanner(): void {
+  useBannerStore.setState(({ banners }) => ({ banners: banners.slice(1) }));
+}

@@ -3,6 +3,7 @@
 use crate::burst::{BurstFinding, find_bursts};
 use crate::flags::Findings;
 use crate::input::AnalysisInput;
+use crate::models::{is_review_positive, predict_ai_probability};
 use crate::output::{AnalysisResult, FlagCounts, ReviewAssessment, ReviewTopic};
 use crate::reviewer_set::find_reviewer_matches;
 use crate::sample::{SampleReview, build_sample};
@@ -13,43 +14,33 @@ use crate::topics::{TopicMention, aggregate_red_flags, find_topic_mentions};
 /// Flags suspect reviews and scores the product.
 pub fn analyze_reviews(input: &AnalysisInput) -> AnalysisResult {
     let sample = build_sample(&input.reviews);
-    let review_count = sample.reviews.len() as u32;
-    let is_partial_sample = input.rating_count.is_some_and(|count| count > review_count);
-    let bursts = find_bursts(&sample.reviews, is_partial_sample);
-    let is_burst_tested = bursts.is_some();
-    let bursts = bursts.unwrap_or_default();
+    let reviews = &sample.reviews;
+    let is_partial_sample = input
+        .rating_count
+        .is_some_and(|count| count as usize > reviews.len());
+    let bursts = find_bursts(reviews, is_partial_sample);
 
-    let product_title = input.product_title.as_deref().unwrap_or_default();
-    let text_matches = find_text_matches(&sample.reviews, product_title);
-    let reviewer_matches = find_reviewer_matches(&sample.reviews, &input.reviewer_histories);
+    // One pass per detector keeps that detector's tables in the CPU cache.
+    let findings = collect_findings(reviews, input, bursts.as_deref().unwrap_or_default());
+    let mentions: Vec<_> = reviews
+        .iter()
+        .map(|review| find_topic_mentions(review.stars, review.title, review.text))
+        .collect();
+    let assessed: Vec<_> = (0..reviews.len())
+        .map(|index| assess_review(&reviews[index], &findings[index], &mentions[index]))
+        .collect();
 
-    let mut tested_counts = FlagCounts::default();
-    let mut assessed = Vec::with_capacity(sample.reviews.len());
-    let mut unflagged_mentions = Vec::new();
-    for (index, review) in sample.reviews.iter().enumerate() {
-        let findings = Findings {
-            text_match: text_matches[index],
-            reviewer_match: reviewer_matches[index],
-            ai_probability: None,
-            burst: find_containing_burst(&bursts, review),
-        };
-        tested_counts.pattern += u32::from(findings.is_pattern_tested());
-        tested_counts.ai_text += u32::from(findings.ai_probability.is_some());
-        tested_counts.burst += u32::from(is_burst_tested);
-        let mentions = find_topic_mentions(review.stars, review.title, review.text);
-        let assessment = build_assessment(&findings, &mentions);
-        if assessment.flags.is_empty() {
-            unflagged_mentions.extend(mentions);
-        }
-        assessed.push(AssessedReview {
-            review,
-            is_positive: review.stars >= 4,
-            assessment,
-        });
-    }
-
-    let bursts = bursts.iter().map(|finding| finding.burst).collect();
-    let red_flags = aggregate_red_flags(&unflagged_mentions);
+    let unflagged = assessed
+        .iter()
+        .zip(&mentions)
+        .filter(|(item, _)| item.is_unflagged());
+    let red_flags = aggregate_red_flags(unflagged.flat_map(|(_, mentions)| mentions));
+    let tested_counts = count_tested_reviews(&findings, bursts.is_some());
+    let bursts = bursts
+        .iter()
+        .flatten()
+        .map(|finding| finding.burst)
+        .collect();
     AnalysisResult {
         summary: summarize_reviews(&assessed, tested_counts, bursts, &red_flags, input.today),
         red_flags,
@@ -64,26 +55,57 @@ pub fn analyze_reviews(input: &AnalysisInput) -> AnalysisResult {
     }
 }
 
-fn find_containing_burst(bursts: &[BurstFinding], review: &SampleReview) -> Option<BurstFinding> {
-    bursts
+/// Returns one item per review.
+fn collect_findings(
+    reviews: &[SampleReview],
+    input: &AnalysisInput,
+    bursts: &[BurstFinding],
+) -> Vec<Findings> {
+    let text_matches =
+        find_text_matches(reviews, input.product_title.as_deref().unwrap_or_default());
+    let reviewer_matches = find_reviewer_matches(reviews, &input.reviewer_histories);
+    reviews
         .iter()
-        .find(|finding| finding.contains(review))
-        .copied()
+        .enumerate()
+        .map(|(index, review)| Findings {
+            text_match: text_matches[index],
+            reviewer_match: reviewer_matches[index],
+            ai_probability: predict_ai_probability(review.text),
+            burst: bursts.iter().find(|burst| burst.contains(review)).copied(),
+        })
+        .collect()
 }
 
-fn build_assessment(findings: &Findings, mentions: &[TopicMention]) -> ReviewAssessment {
+fn count_tested_reviews(findings: &[Findings], is_burst_tested: bool) -> FlagCounts {
+    let mut counts = FlagCounts::default();
+    for review_findings in findings {
+        counts.pattern += u32::from(review_findings.is_pattern_tested());
+        counts.ai_text += u32::from(review_findings.ai_probability.is_some());
+        counts.burst += u32::from(is_burst_tested);
+    }
+    counts
+}
+
+fn assess_review<'a>(
+    review: &'a SampleReview,
+    findings: &Findings,
+    mentions: &[TopicMention],
+) -> AssessedReview<'a> {
     let (flags, reasons): (Vec<_>, Vec<_>) = findings.list_flags().into_iter().unzip();
-    ReviewAssessment {
-        flags,
-        flag_reason: (!reasons.is_empty()).then(|| reasons.join(" ")),
-        ai_probability: findings.ai_probability,
-        topics: mentions
-            .iter()
-            .map(|mention| ReviewTopic {
-                topic: mention.topic,
-                matched_range: mention.text_range,
-            })
-            .collect(),
-        is_duplicate: false,
+    let topics = mentions.iter().map(|mention| ReviewTopic {
+        topic: mention.topic,
+        matched_range: mention.text_range,
+    });
+    AssessedReview {
+        review,
+        is_positive: flags.is_empty()
+            && is_review_positive(review.stars, review.title, review.text),
+        assessment: ReviewAssessment {
+            flags,
+            flag_reason: (!reasons.is_empty()).then(|| reasons.join(" ")),
+            ai_probability: findings.ai_probability,
+            topics: topics.collect(),
+            is_duplicate: false,
+        },
     }
 }

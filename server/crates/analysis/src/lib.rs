@@ -7,6 +7,7 @@ mod analyze;
 mod burst;
 mod flags;
 mod input;
+pub mod models;
 mod output;
 mod reviewer_set;
 mod sample;
@@ -19,6 +20,7 @@ mod trend;
 mod volume;
 
 pub use analyze::analyze_reviews;
+pub use flags::AI_TEXT_THRESHOLD;
 pub use input::{AnalysisInput, OtherReview, Review, ReviewerHistory};
 pub use output::{
     AnalysisNote, AnalysisResult, AnalysisSummary, Burst, Evidence, Flag, FlagCounts,

@@ -19,6 +19,7 @@ const HIGH_FLAGGED_PERCENT: u8 = 25;
 
 pub struct AssessedReview<'a> {
     pub review: &'a SampleReview<'a>,
+    /// False for a flagged review, whose sentiment is not scored.
     pub is_positive: bool,
     pub assessment: ReviewAssessment,
 }
@@ -28,7 +29,7 @@ impl AssessedReview<'_> {
         self.assessment.flags.contains(&flag)
     }
 
-    fn is_unflagged(&self) -> bool {
+    pub fn is_unflagged(&self) -> bool {
         self.assessment.flags.is_empty()
     }
 }
@@ -55,7 +56,7 @@ pub fn summarize_reviews(
         ..unflagged_share
     };
     let positive_share = Share {
-        count: count_reviews(reviews, |item| item.is_unflagged() && item.is_positive),
+        count: count_reviews(reviews, |item| item.is_positive),
         total: unflagged_share.count,
     };
     let (authenticity, sentiment) = (unflagged_share.to_percent(), positive_share.to_percent());

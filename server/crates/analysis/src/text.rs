@@ -12,11 +12,8 @@ pub fn truncate_text(text: &str) -> &str {
 /// Hashes the lowercased letters and digits of `text`, so that one review has the same fingerprint
 /// in every source. Fingerprints are stored: the value must not change between releases.
 pub fn compute_text_fingerprint(text: &str) -> i64 {
-    let normalized: String = truncate_text(text)
-        .chars()
-        .filter(|character| character.is_alphanumeric())
-        .flat_map(char::to_lowercase)
-        .collect();
+    let mut normalized = truncate_text(text).to_lowercase();
+    normalized.retain(char::is_alphanumeric);
     xxh3_64(normalized.as_bytes()).cast_signed()
 }
 

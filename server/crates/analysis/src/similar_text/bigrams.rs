@@ -8,7 +8,12 @@ use crate::text::{combine_hashes, hash_word, is_unspaced_script, split_words};
 const MIN_WORD_COUNT: usize = 8;
 /// In scripts without spaces, this many characters count as one word.
 const CHARACTERS_PER_WORD: usize = 3;
+/// The Jaccard similarity of near-identical bigram sets.
 const MIN_SIMILARITY: f64 = 0.5;
+/// Texts rarely share this many bigrams by chance, so a lower similarity suffices. Two copies that
+/// each changed a tenth of their source's words have a similarity just under 0.5.
+const LONG_MATCH_BIGRAMS: usize = 8;
+const MIN_LONG_MATCH_SIMILARITY: f64 = 0.4;
 /// A run of this many name-like words is taken for a product name.
 const MIN_NAME_WORDS: usize = 3;
 
@@ -29,7 +34,12 @@ impl BigramSet {
     pub fn is_near_identical(&self, other: &Self) -> bool {
         let shared_count = self.count_shared(other);
         let union_count = self.0.len() + other.0.len() - shared_count;
-        shared_count as f64 >= MIN_SIMILARITY * union_count as f64
+        let min_similarity = if shared_count >= LONG_MATCH_BIGRAMS {
+            MIN_LONG_MATCH_SIMILARITY
+        } else {
+            MIN_SIMILARITY
+        };
+        shared_count as f64 / union_count as f64 >= min_similarity
     }
 
     fn count_shared(&self, other: &Self) -> usize {

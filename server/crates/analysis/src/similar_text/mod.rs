@@ -11,7 +11,7 @@ use petgraph::unionfind::UnionFind;
 use self::bigrams::{BigramExtractor, BigramSet};
 use crate::sample::SampleReview;
 
-/// With 2 hashes a band, a pair of similarity 0.5 shares a bucket with probability 0.9999.
+/// With 2 hashes a band, a pair of similarity 0.4 shares a bucket with probability 0.996.
 const BAND_COUNT: u64 = 32;
 /// The earlier members of its bucket that a review is compared with.
 const MAX_BUCKET_COMPARISONS: usize = 3;

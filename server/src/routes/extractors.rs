@@ -13,6 +13,7 @@ use axum::http::request::Parts;
 use axum::response::{IntoResponse, Response};
 use serde::de::DeserializeOwned;
 use serde::{Deserialize, Serialize};
+use serde_json::value::RawValue;
 use storefront::{Marketplace, ProductKey};
 use tokio::time::timeout;
 use utoipa::IntoParams;
@@ -32,11 +33,17 @@ impl<T: DeserializeOwned, S: Send + Sync> FromRequest<S> for Json<T> {
     type Rejection = ApiError;
 
     async fn from_request(request: Request, state: &S) -> ApiResult<Self> {
-        let axum::Json(value) = timeout(BODY_TIMEOUT, axum::Json::from_request(request, state))
-            .await
-            .map_err(|_| {
-                ApiError::InvalidRequest(format!("the body did not arrive in {BODY_TIMEOUT:?}"))
-            })??;
+        let body = axum::Json::<Box<RawValue>>::from_request(request, state);
+        let axum::Json(json) = timeout(BODY_TIMEOUT, body).await.map_err(|_| {
+            ApiError::InvalidRequest(format!("the body did not arrive in {BODY_TIMEOUT:?}"))
+        })??;
+        // Serde would also read a struct from an array of its fields.
+        if !json.get().starts_with('{') {
+            return Err(ApiError::InvalidRequest(
+                "the body must be a JSON object".into(),
+            ));
+        }
+        let axum::Json(value) = axum::Json::from_bytes(json.get().as_bytes())?;
         Ok(Self(value))
     }
 }

@@ -31,6 +31,7 @@ async fn a_malformed_body_is_an_invalid_request(pool: PgPool) {
     for (content_type, body) in [
         ("application/json", "{"),
         ("application/json", r#"{"name": 1}"#),
+        ("application/json", r#"["appOpened"]"#),
         ("text/plain", r#"{"name": "appOpened"}"#),
     ] {
         let request = device.build_request(Method::POST, "/events");

@@ -15,8 +15,8 @@ CREATE TABLE products (
     list_price              numeric,
     shown_rating            double precision,
     rating_count            bigint NOT NULL,
-    star_histogram          jsonb,
-    customers_say           jsonb,
+    star_histogram          json,
+    customers_say           json,
     reviews_require_sign_in boolean NOT NULL,
     -- When the page that gave these values was requested.
     updated_at              timestamptz NOT NULL,
@@ -47,6 +47,63 @@ CREATE TABLE price_points (
     is_imported boolean NOT NULL,
     PRIMARY KEY (marketplace, product_id, date) INCLUDE (price)
 );
+
+-- A copy of each product's past year in one row, which the triggers below keep current. Reports
+-- and watchlists read it, because reading 365 rows takes longer than all the rest of a request.
+CREATE TABLE recent_prices (
+    marketplace        text COLLATE "C" NOT NULL,
+    product_id         text COLLATE "C" NOT NULL,
+    -- The date of the first point ever.
+    history_start_date date,
+    first_date         date NOT NULL DEFAULT current_date,
+    -- An array with an item per date from first_date: a decimal string, or null for a gap.
+    daily_prices       json NOT NULL DEFAULT '[]',
+    PRIMARY KEY (marketplace, product_id)
+);
+
+CREATE FUNCTION refresh_recent_prices() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    key record;
+BEGIN
+    FOR key IN SELECT DISTINCT marketplace, product_id FROM changed_points ORDER BY 1, 2 LOOP
+        -- Takes the row's lock, so that the next statement sees the points of an earlier writer.
+        INSERT INTO recent_prices (marketplace, product_id) VALUES (key.marketplace, key.product_id)
+        ON CONFLICT (marketplace, product_id) DO UPDATE SET daily_prices = '[]' WHERE false;
+
+        WITH points AS NOT MATERIALIZED (
+            SELECT date, price FROM price_points
+            WHERE marketplace = key.marketplace AND product_id = key.product_id
+        ), span AS (
+            SELECT min(date) AS start_date, greatest(min(date), current_date - 370) AS first_date,
+                max(date) AS last_date
+            FROM points
+        )
+        UPDATE recent_prices SET
+            history_start_date = span.start_date,
+            first_date = span.first_date,
+            daily_prices = to_json(ARRAY(
+                SELECT (SELECT price::text FROM points WHERE date = span.first_date + index)
+                FROM generate_series(0, span.last_date - span.first_date) AS index))
+        FROM span
+        WHERE marketplace = key.marketplace AND product_id = key.product_id;
+    END LOOP;
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER after_insert AFTER INSERT ON price_points
+    REFERENCING NEW TABLE AS changed_points EXECUTE FUNCTION refresh_recent_prices();
+CREATE TRIGGER after_update AFTER UPDATE ON price_points
+    REFERENCING NEW TABLE AS changed_points EXECUTE FUNCTION refresh_recent_prices();
+CREATE TRIGGER after_delete AFTER DELETE ON price_points
+    REFERENCING OLD TABLE AS changed_points EXECUTE FUNCTION refresh_recent_prices();
+
+-- Queries select a row of this view as one value. ProductRow has the same fields in the same order.
+CREATE VIEW product_details AS
+SELECT marketplace, product_id, title, image_id, offer_status, current_price, list_price,
+    shown_rating, rating_count, star_histogram, customers_say, reviews_require_sign_in, updated_at,
+    history_start_date, first_date, daily_prices
+FROM products LEFT JOIN recent_prices USING (marketplace, product_id);
 
 -- Stars, date, title and text never change, because stored analyses refer to them. An edited
 -- review is a new row that supersedes the rows with the same storefront_id.

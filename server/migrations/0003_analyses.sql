@@ -45,7 +45,9 @@ CREATE TABLE review_pages (
     list_key    text COLLATE "C" NOT NULL,
     page_index  integer NOT NULL,
     total_count integer NOT NULL,
-    -- The reviews' IDs in list order, each with its votes, flags and topics.
+    -- In list order.
+    review_ids  bigint[] NOT NULL,
+    -- Parallel to review_ids: each review's votes, flags and topics.
     entries     json NOT NULL,
     PRIMARY KEY (analysis_id, list_key, page_index)
 );

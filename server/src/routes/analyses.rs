@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use super::extractors::{Json, Path};
 use crate::services::analyses::{self, Analysis, AnalysisRequest, AnalysisStatus, AnalysisTicket};
-use crate::services::devices::DeviceId;
+use crate::services::devices::{DeviceId, UnverifiedDeviceId};
 use crate::services::error::ApiResult;
 use crate::state::SharedState;
 
@@ -38,10 +38,10 @@ pub async fn request_analysis(
 ))]
 pub async fn get_analysis(
     State(state): State<SharedState>,
-    _: DeviceId,
+    device_id: UnverifiedDeviceId,
     Path(analysis_id): Path<Uuid>,
 ) -> ApiResult<Json<Analysis>> {
     Ok(Json(
-        analyses::read_analysis(&state.pool, analysis_id).await?,
+        analyses::read_analysis(&state.pool, device_id, analysis_id).await?,
     ))
 }

@@ -20,7 +20,7 @@ use utoipa::IntoParams;
 use uuid::Uuid;
 
 use super::middleware::MAX_BODY_BYTES;
-use crate::services::devices::{DeviceId, authenticate_device};
+use crate::services::devices::{DeviceId, UnverifiedDeviceId};
 use crate::services::error::{ApiError, ApiResult};
 use crate::state::SharedState;
 
@@ -85,19 +85,26 @@ impl From<QueryRejection> for ApiError {
     }
 }
 
+impl FromRequestParts<SharedState> for UnverifiedDeviceId {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, _: &SharedState) -> ApiResult<Self> {
+        parts
+            .headers
+            .get(DEVICE_ID_HEADER)
+            .and_then(|value| Uuid::try_parse_ascii(value.as_bytes()).ok())
+            .map(Self)
+            .ok_or(ApiError::UnknownDevice)
+    }
+}
+
 /// Authenticates the request: a handler that takes a `DeviceId` runs only for a registered device.
 impl FromRequestParts<SharedState> for DeviceId {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &SharedState) -> ApiResult<Self> {
-        let device_id = parts
-            .headers
-            .get(DEVICE_ID_HEADER)
-            .and_then(|value| Uuid::try_parse_ascii(value.as_bytes()).ok())
-            .map(DeviceId)
-            .ok_or(ApiError::UnknownDevice)?;
-        authenticate_device(&state.pool, device_id).await?;
-        Ok(device_id)
+        let device_id = UnverifiedDeviceId::from_request_parts(parts, state).await?;
+        device_id.authenticate(&state.pool, None).await
     }
 }
 

@@ -5,7 +5,7 @@ use utoipa::IntoParams;
 
 use super::extractors::{Json, MarketplaceQuery, ProductPath, Query};
 use crate::services::analyses::{Analysis, read_latest_analysis};
-use crate::services::devices::DeviceId;
+use crate::services::devices::UnverifiedDeviceId;
 use crate::services::error::ApiResult;
 use crate::services::prices::{self, PricePoint, PriceRange};
 use crate::services::reviews::{ReviewFilter, ReviewPage, ReviewSort, read_review_page};
@@ -43,10 +43,12 @@ pub struct PricesQuery {
 )]
 pub async fn get_latest_analysis(
     State(state): State<SharedState>,
-    _: DeviceId,
+    device_id: UnverifiedDeviceId,
     ProductPath(key): ProductPath,
 ) -> ApiResult<Json<Analysis>> {
-    Ok(Json(read_latest_analysis(&state.pool, &key).await?))
+    Ok(Json(
+        read_latest_analysis(&state.pool, device_id, &key).await?,
+    ))
 }
 
 /// List the reviews of the product's latest ready analysis, 50 a page.
@@ -60,7 +62,7 @@ pub async fn get_latest_analysis(
 )]
 pub async fn list_reviews(
     State(state): State<SharedState>,
-    _: DeviceId,
+    device_id: UnverifiedDeviceId,
     ProductPath(key): ProductPath,
     Query(query): Query<ReviewsQuery>,
 ) -> ApiResult<Json<ReviewPage>> {
@@ -71,7 +73,7 @@ pub async fn list_reviews(
     };
     let sort = query.sort.unwrap_or_default();
     let cursor = query.cursor.as_deref().map(str::parse).transpose()?;
-    let page = read_review_page(&state.pool, &key, filter, sort, cursor).await?;
+    let page = read_review_page(&state.pool, device_id, &key, filter, sort, cursor).await?;
     Ok(Json(page))
 }
 
@@ -86,10 +88,12 @@ pub async fn list_reviews(
 )]
 pub async fn list_prices(
     State(state): State<SharedState>,
-    _: DeviceId,
+    device_id: UnverifiedDeviceId,
     ProductPath(key): ProductPath,
     Query(query): Query<PricesQuery>,
 ) -> ApiResult<Json<Vec<PricePoint>>> {
     let range = query.range.unwrap_or_default();
-    Ok(Json(prices::list_prices(&state.pool, &key, range).await?))
+    Ok(Json(
+        prices::list_prices(&state.pool, device_id, &key, range).await?,
+    ))
 }

@@ -5,8 +5,7 @@ use anyhow::Context;
 use chrono::{DateTime, Utc};
 use rust_decimal::Decimal;
 use serde::Serialize;
-use sqlx::types::Text;
-use sqlx::{PgConnection, PgPool, PgTransaction};
+use sqlx::{PgExecutor, PgPool, PgTransaction};
 use storefront::{Marketplace, ProductId, ProductKey};
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -17,7 +16,7 @@ use super::live_updates::announce_alert_changes;
 use super::money::{Money, MoneyInput};
 use super::price_schedule::watch_product;
 use super::prices::PricePoint;
-use super::products::{Product, build_key, load_products};
+use super::products::{Product, ProductRow, ProductWithPrices};
 
 const MAX_ARMED_ALERTS: i64 = 50;
 
@@ -87,14 +86,14 @@ pub async fn save_alert(
     })?;
     watch_product(&mut *transaction, key).await?;
     announce_alert_changes(&mut *transaction, &[device_id.0]).await?;
-    let mut alerts = load_alerts(&mut transaction, device_id, Some(alert_id)).await?;
+    let mut alerts = load_alerts(&mut *transaction, device_id, Some(alert_id)).await?;
     transaction.commit().await?;
     Ok(alerts.pop().context("the saved alert is missing")?)
 }
 
-/// Returns the device's alerts, newest first, with two queries however many there are.
+/// Returns the device's alerts, newest first, with one query however many there are.
 pub async fn list_alerts(pool: &PgPool, device_id: DeviceId) -> sqlx::Result<Vec<Alert>> {
-    load_alerts(&mut *pool.acquire().await?, device_id, None).await
+    load_alerts(pool, device_id, None).await
 }
 
 /// Deletes the alert, if it exists, with its notifications.
@@ -163,33 +162,29 @@ async fn lock_new_price(
 }
 
 async fn load_alerts(
-    connection: &mut PgConnection,
+    executor: impl PgExecutor<'_>,
     device_id: DeviceId,
     only_alert_id: Option<Uuid>,
 ) -> sqlx::Result<Vec<Alert>> {
-    let rows = sqlx::query!(
-        r#"SELECT alerts.id, marketplace AS "marketplace: Text<Marketplace>",
-               product_id AS "product_id: Text<ProductId>", target_price, alerts.created_at,
-               triggered_at, triggered_price, push_token IS NOT NULL AS "has_push_token!"
+    sqlx::query!(
+        r#"SELECT alerts.id, target_price, alerts.created_at, triggered_at, triggered_price,
+               push_token IS NOT NULL AS "has_push_token!",
+               (SELECT details FROM product_details AS details
+                WHERE (marketplace, product_id) = (alerts.marketplace, alerts.product_id))
+                   AS "details!: ProductRow"
            FROM alerts JOIN devices ON devices.id = device_id
            WHERE device_id = $1 AND alerts.id = coalesce($2, alerts.id)
            ORDER BY alerts.created_at DESC, alerts.id"#,
         device_id.0,
         only_alert_id,
     )
-    .fetch_all(&mut *connection)
-    .await?;
-    let keys: Vec<_> = rows
-        .iter()
-        .map(|row| build_key(row.marketplace, row.product_id.clone()))
-        .collect();
-    let mut products = load_products(connection, &keys).await?;
-
-    let alerts = rows.into_iter().zip(keys).filter_map(|(row, key)| {
-        let details = products.remove(&key)?;
-        let to_money = |amount| Money::new(amount, key.marketplace.currency());
-        Some(Alert {
+    .map(|row| {
+        let ProductWithPrices { product, history } = row.details.into();
+        let to_money = |amount| Money::new(amount, product.marketplace.currency());
+        Alert {
             id: row.id,
+            product_id: product.id.clone(),
+            marketplace: product.marketplace,
             target_price: to_money(row.target_price),
             status: match (row.triggered_at, row.has_push_token) {
                 (Some(_), _) => AlertStatus::Triggered,
@@ -199,11 +194,10 @@ async fn load_alerts(
             created_at: row.created_at,
             triggered_at: row.triggered_at,
             triggered_price: row.triggered_price.map(to_money),
-            product_id: key.id,
-            marketplace: key.marketplace,
-            sparkline: details.history.build_sparkline(),
-            product: details.product,
-        })
-    });
-    Ok(alerts.collect())
+            sparkline: history.build_sparkline(),
+            product,
+        }
+    })
+    .fetch_all(executor)
+    .await
 }

@@ -18,6 +18,27 @@ const MAX_PUSH_TOKEN_LENGTH: usize = 512;
 #[derive(Clone, Copy, PartialEq, Eq, Hash, Deserialize)]
 pub struct DeviceId(pub Uuid);
 
+/// A request's device ID before its lookup. The most frequent reads save two round trips by doing
+/// the lookup within their own query, whose result they pass to `authenticate`.
+#[derive(Clone, Copy)]
+pub struct UnverifiedDeviceId(pub Uuid);
+
+impl UnverifiedDeviceId {
+    /// `was_seen_today` is the result of an earlier lookup, if any. Any value but `Some(true)`
+    /// takes a lookup of its own.
+    pub async fn authenticate(
+        self,
+        pool: &PgPool,
+        was_seen_today: Option<bool>,
+    ) -> ApiResult<DeviceId> {
+        let device_id = DeviceId(self.0);
+        if was_seen_today != Some(true) {
+            authenticate_device(pool, device_id).await?;
+        }
+        Ok(device_id)
+    }
+}
+
 #[derive(Clone, Copy, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "platform", rename_all = "camelCase")]

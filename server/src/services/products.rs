@@ -1,17 +1,17 @@
 //! What the latest fetched page says about a product.
 
-use std::collections::HashMap;
-
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, NaiveDate, Utc};
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
-use sqlx::PgExecutor;
 use sqlx::types::{Json, Text};
 use storefront::{Marketplace, ProductId, ProductKey};
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 use super::money::Money;
-use super::prices::{PriceHistory, PricePoint, PriceRange, PriceSummary, summarize_prices};
+use super::prices::{
+    DailyPrices, PriceHistory, PriceRange, PriceSummary, convert_daily_prices, summarize_prices,
+};
 
 /// Only a new offer enters the price history and allows an alert.
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, ToSchema, sqlx::Type)]
@@ -61,8 +61,8 @@ struct Aspect {
 #[serde(rename_all = "camelCase")]
 pub struct Product {
     #[schema(value_type = String)]
-    id: ProductId,
-    marketplace: Marketplace,
+    pub id: ProductId,
+    pub marketplace: Marketplace,
     title: String,
     /// A path on this server.
     #[schema(required)]
@@ -121,51 +121,39 @@ pub fn split_keys<'a>(
         .unzip()
 }
 
-/// Loads any number of products, each with its past year's prices, in one query.
-pub async fn load_products(
-    executor: impl PgExecutor<'_>,
-    keys: &[ProductKey],
-) -> sqlx::Result<HashMap<ProductKey, ProductWithPrices>> {
-    let today = Utc::now().date_naive();
-    let (marketplaces, product_ids) = split_keys(keys);
-    // The subqueries in unnest hide the array length from the planner, which then reuses one plan
-    // instead of planning every call.
-    let rows = sqlx::query!(
-        r#"SELECT product.marketplace AS "marketplace: Text<Marketplace>",
-               product.product_id AS "product_id: Text<ProductId>", title, image_id,
-               offer_status AS "offer_status: OfferStatus", current_price, list_price, shown_rating,
-               rating_count, star_histogram AS "star_histogram: Json<StarHistogram>",
-               customers_say AS "customers_say: Json<CustomersSay>", reviews_require_sign_in,
-               updated_at, past_year.dates, past_year.prices AS "prices: Vec<Decimal>",
-               (SELECT min(date) FROM price_points
-                WHERE (marketplace, product_id) = (key.marketplace, key.product_id)) AS start_date
-           FROM unnest((SELECT $1::text[]), (SELECT $2::text[])) AS key (marketplace, product_id)
-           JOIN products AS product USING (marketplace, product_id)
-           CROSS JOIN LATERAL (
-               SELECT array_agg(date) AS dates, array_agg(price) AS prices
-               FROM (SELECT date, price FROM price_points
-                     WHERE (marketplace, product_id) = (key.marketplace, key.product_id)
-                         AND date > $3 AND date <= $4
-                     ORDER BY date) AS points
-           ) AS past_year"#,
-        &marketplaces as &[&str],
-        &product_ids as &[&str],
-        PriceRange::OneYear.compute_exclusive_start(today),
-        today,
-    )
-    .fetch_all(executor)
-    .await?;
+/// A row of the `product_details` view. The fields are decoded by position.
+#[derive(Debug, sqlx::Type)]
+#[sqlx(type_name = "product_details")]
+pub struct ProductRow {
+    marketplace: Text<Marketplace>,
+    product_id: Text<ProductId>,
+    title: String,
+    image_id: Option<Uuid>,
+    offer_status: OfferStatus,
+    current_price: Option<Decimal>,
+    list_price: Option<Decimal>,
+    shown_rating: Option<f64>,
+    rating_count: i64,
+    star_histogram: Option<Json<StarHistogram>>,
+    customers_say: Option<Json<CustomersSay>>,
+    reviews_require_sign_in: bool,
+    updated_at: DateTime<Utc>,
+    history_start_date: Option<NaiveDate>,
+    first_date: Option<NaiveDate>,
+    daily_prices: Option<DailyPrices>,
+}
 
-    let products = rows.into_iter().map(|row| {
+impl From<ProductRow> for ProductWithPrices {
+    fn from(row: ProductRow) -> Self {
         let key = build_key(row.marketplace, row.product_id);
         let currency = key.marketplace.currency();
         let to_money = |amount: Decimal| Money::new(amount, currency);
         let product = Product {
-            id: key.id.clone(),
+            url: key.to_url(),
+            id: key.id,
             marketplace: key.marketplace,
             title: row.title,
             image_url: row.image_id.map(|id| format!("/images/{id}")),
-            url: key.to_url(),
             currency,
             current_price: row.current_price.map(to_money),
             list_price: row.list_price.map(to_money),
@@ -177,16 +165,13 @@ pub async fn load_products(
             reviews_require_sign_in: row.reviews_require_sign_in,
             updated_at: row.updated_at,
         };
+        let today = Utc::now().date_naive();
+        let dates = PriceRange::OneYear.compute_dates(today);
         let history = PriceHistory {
             today,
-            start_date: row.start_date,
-            past_year: PricePoint::from_columns(
-                row.dates.unwrap_or_default(),
-                row.prices.unwrap_or_default(),
-                currency,
-            ),
+            start_date: row.history_start_date,
+            past_year: convert_daily_prices(row.first_date, row.daily_prices, dates, currency),
         };
-        (key, ProductWithPrices { product, history })
-    });
-    Ok(products.collect())
+        Self { product, history }
+    }
 }

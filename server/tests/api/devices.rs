@@ -76,15 +76,18 @@ async fn rejects_a_missing_or_unknown_device(pool: PgPool) {
 
 #[sqlx::test]
 async fn a_request_records_the_date_that_the_device_was_seen(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let device = app.register_device().await;
-    app.execute_sql("UPDATE devices SET last_seen_date = current_date - 40")
-        .await;
+    let (app, device) = TestApp::start_with_device(pool).await;
+    app.watch_product(&device, KETTLE).await;
+    let paths = ["analysis", "reviews", "prices"].map(|name| format!("/products/{KETTLE}/{name}"));
 
-    device.patch("/devices/me", json!({})).await;
+    for path in paths.into_iter().chain(["/alerts".into()]) {
+        app.execute_sql("UPDATE devices SET last_seen_date = current_date - 40")
+            .await;
+        device.get(&path).await.expect_status(200);
 
-    let seen_today = "devices WHERE last_seen_date = current_date";
-    assert_eq!(app.count_rows(seen_today).await, 1);
+        let seen_today = "devices WHERE last_seen_date = current_date";
+        assert_eq!(app.count_rows(seen_today).await, 1, "{path}");
+    }
 }
 
 #[sqlx::test]

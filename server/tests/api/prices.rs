@@ -1,3 +1,5 @@
+use chrono::Months;
+use fairstar::services::prices::store_observed_price;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
@@ -62,6 +64,55 @@ async fn a_range_without_points_is_empty(pool: PgPool) {
     app.import_prices(KETTLE, "30", 400, 400).await;
 
     assert!(list_prices(&device).await.is_empty());
+}
+
+#[sqlx::test]
+async fn the_past_year_starts_the_day_after_its_anniversary(pool: PgPool) {
+    let (app, device) = TestApp::start_with_device(pool).await;
+    app.import_prices(KETTLE, "30", 400, 0).await;
+
+    let points = device.get_product_resource(KETTLE, "prices").await;
+
+    let today = get_past_date(0);
+    let dates = (today - Months::new(12)).iter_days().skip(1);
+    let expected = dates
+        .take_while(|date| *date <= today)
+        .map(|date| json!(date));
+    assert_eq!(pluck(&points, "date"), Vec::from_iter(expected));
+}
+
+#[sqlx::test]
+async fn points_that_the_operator_deletes_leave_the_report(pool: PgPool) {
+    let (app, device) = TestApp::start_with_device(pool).await;
+    app.import_prices(KETTLE, "5", 500, 1).await;
+    app.check_page(&device, &TestPage::new(KETTLE, "50.00"))
+        .await;
+
+    app.execute_sql("DELETE FROM price_points WHERE is_imported")
+        .await;
+
+    let summary = &device.get_product_resource(KETTLE, "analysis").await["priceSummary"];
+    assert_eq!(summary["low1y"], "50.00");
+    assert_eq!(summary["historyStartDate"], json!(get_past_date(0)));
+}
+
+#[sqlx::test]
+async fn simultaneous_writers_lose_no_point(pool: PgPool) {
+    let (app, device) = TestApp::start_with_device(pool.clone()).await;
+    app.import_prices(KETTLE, "30", 3, 3).await;
+    let mut transaction = pool.begin().await.unwrap();
+    let (key, date) = (build_key(KETTLE), get_past_date(2));
+    let first_write = store_observed_price(&mut *transaction, &key, date, 20.into());
+    first_write.await.unwrap();
+
+    tokio::join!(app.import_prices(KETTLE, "10", 1, 1), async {
+        let waiting = "pg_stat_activity
+            WHERE datname = current_database() AND wait_event_type = 'Lock'";
+        app.wait_for_row_count(waiting, 1).await;
+        transaction.commit().await.unwrap();
+    });
+
+    assert_eq!(list_prices(&device).await, ["30.00", "20.00", "10.00"]);
 }
 
 #[sqlx::test]

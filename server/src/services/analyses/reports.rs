@@ -3,16 +3,17 @@
 use analysis::{AnalysisNote, Evidence, FlagCounts, Verdict};
 use chrono::{DateTime, Utc};
 use serde::Serialize;
+use sqlx::PgPool;
 use sqlx::types::{Json, Text};
-use sqlx::{PgConnection, PgPool};
 use storefront::{Marketplace, ProductId, ProductKey};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::model::{AnalysisError, AnalysisStage, AnalysisStatus, StoredResult};
+use crate::services::devices::UnverifiedDeviceId;
 use crate::services::error::{ApiError, ApiResult};
 use crate::services::prices::PriceSummary;
-use crate::services::products::{Product, ProductWithPrices, build_key, load_products};
+use crate::services::products::{Product, ProductRow, ProductWithPrices};
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -73,18 +74,27 @@ struct RedFlag {
     details: analysis::RedFlag,
 }
 
-pub async fn read_analysis(pool: &PgPool, analysis_id: Uuid) -> ApiResult<Analysis> {
-    load_analysis(&mut *pool.acquire().await?, Some(analysis_id), None).await
+pub async fn read_analysis(
+    pool: &PgPool,
+    device_id: UnverifiedDeviceId,
+    analysis_id: Uuid,
+) -> ApiResult<Analysis> {
+    load_analysis(pool, device_id, Some(analysis_id), None).await
 }
 
 /// Reads the product's latest ready analysis, whatever its age.
-pub async fn read_latest_analysis(pool: &PgPool, key: &ProductKey) -> ApiResult<Analysis> {
-    load_analysis(&mut *pool.acquire().await?, None, Some(key)).await
+pub async fn read_latest_analysis(
+    pool: &PgPool,
+    device_id: UnverifiedDeviceId,
+    key: &ProductKey,
+) -> ApiResult<Analysis> {
+    load_analysis(pool, device_id, None, Some(key)).await
 }
 
 /// Loads the analysis with `analysis_id`, or without one the latest ready analysis of `key`.
 async fn load_analysis(
-    connection: &mut PgConnection,
+    pool: &PgPool,
+    device_id: UnverifiedDeviceId,
     analysis_id: Option<Uuid>,
     key: Option<&ProductKey>,
 ) -> ApiResult<Analysis> {
@@ -94,7 +104,11 @@ async fn load_analysis(
                nullif(requested_product_id, product_id) AS "requested_product_id: Text<ProductId>",
                status AS "status: AnalysisStatus", stage AS "stage: AnalysisStage",
                error AS "error: AnalysisError", created_at, review_count,
-               result AS "result: Json<StoredResult>"
+               result AS "result: Json<StoredResult>",
+               (SELECT details FROM product_details AS details
+                WHERE (marketplace, product_id) = (analyses.marketplace, analyses.product_id)
+                    AND status = 'ready') AS "details: ProductRow",
+               (SELECT last_seen_date = current_date FROM devices WHERE id = $4) AS was_seen_today
            FROM analyses
            WHERE id = coalesce($1, (
                SELECT id FROM analyses WHERE marketplace = $2 AND product_id = $3 AND status = 'ready'
@@ -102,26 +116,23 @@ async fn load_analysis(
         analysis_id,
         key.map(|key| key.marketplace.code()),
         key.map(|key| key.id.as_str()),
+        device_id.0,
     )
-    .fetch_optional(&mut *connection)
-    .await?
-    .ok_or(ApiError::AnalysisNotFound)?;
+    .fetch_optional(pool)
+    .await?;
+    let was_seen_today = row.as_ref().and_then(|row| row.was_seen_today);
+    device_id.authenticate(pool, was_seen_today).await?;
+    let row = row.ok_or(ApiError::AnalysisNotFound)?;
 
-    let key = build_key(row.marketplace, row.product_id);
-    let details = match row.status {
-        AnalysisStatus::Ready => load_products(connection, std::slice::from_ref(&key))
-            .await?
-            .remove(&key),
-        _ => None,
-    };
+    let details = row.details.map(ProductWithPrices::from);
     let (summary, red_flags) = (row.result)
         .map(|Json(result)| (result.summary, result.red_flags))
         .unzip();
     let scores = summary.as_ref();
     Ok(Analysis {
         id: row.id,
-        product_id: key.id,
-        marketplace: key.marketplace,
+        product_id: row.product_id.0,
+        marketplace: row.marketplace.0,
         requested_product_id: row.requested_product_id.map(Text::into_inner),
         status: row.status,
         stage: row.stage,

@@ -1,10 +1,14 @@
-use chrono::{Months, NaiveDate, Utc};
+use std::ops::RangeInclusive;
+
+use chrono::{Days, Months, NaiveDate, Utc};
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
+use sqlx::types::Json;
 use sqlx::{PgExecutor, PgPool};
 use storefront::ProductKey;
 use utoipa::ToSchema;
 
+use crate::services::devices::UnverifiedDeviceId;
 use crate::services::error::{ApiError, ApiResult};
 use crate::services::money::Money;
 
@@ -17,12 +21,29 @@ pub struct PricePoint {
     pub price: Money,
 }
 
+/// The `daily_prices` column of `recent_prices`: an item per date, `None` for a gap.
+pub type DailyPrices = Json<Vec<Option<Decimal>>>;
+
+/// Converts a `recent_prices` row into its points within `dates`.
+pub fn convert_daily_prices(
+    first_date: Option<NaiveDate>,
+    daily_prices: Option<DailyPrices>,
+    dates: RangeInclusive<NaiveDate>,
+    currency: &str,
+) -> Vec<PricePoint> {
+    let Some((first_date, Json(prices))) = first_date.zip(daily_prices) else {
+        return Vec::new();
+    };
+    std::iter::zip(first_date.iter_days(), prices)
+        .filter(|(date, _)| dates.contains(date))
+        .filter_map(|(date, price)| Some(PricePoint::new(date, price?, currency)))
+        .collect()
+}
+
 impl PricePoint {
-    pub fn from_columns(dates: Vec<NaiveDate>, prices: Vec<Decimal>, currency: &str) -> Vec<Self> {
-        let prices = prices.into_iter().map(|price| Money::new(price, currency));
-        std::iter::zip(dates, prices)
-            .map(|(date, price)| Self { date, price })
-            .collect()
+    pub fn new(date: NaiveDate, price: Decimal, currency: &str) -> Self {
+        let price = Money::new(price, currency);
+        Self { date, price }
     }
 }
 
@@ -46,7 +67,7 @@ impl PriceHistory {
     }
 }
 
-#[derive(Clone, Copy, Default, Deserialize, ToSchema)]
+#[derive(Clone, Copy, Default, PartialEq, Deserialize, ToSchema)]
 pub enum PriceRange {
     #[serde(rename = "1M")]
     OneMonth,
@@ -59,45 +80,63 @@ pub enum PriceRange {
 }
 
 impl PriceRange {
-    /// The range holds the dates after the returned one, up to `today`.
-    pub fn compute_exclusive_start(self, today: NaiveDate) -> NaiveDate {
-        match self {
-            Self::OneMonth => today - Months::new(1),
-            Self::ThreeMonths => today - Months::new(3),
-            Self::OneYear => today - Months::new(12),
-            Self::All => NaiveDate::from_yo_opt(1, 1).expect("the date is valid"),
-        }
+    pub fn compute_dates(self, today: NaiveDate) -> RangeInclusive<NaiveDate> {
+        let month_count = match self {
+            Self::OneMonth => 1,
+            Self::ThreeMonths => 3,
+            Self::OneYear => 12,
+            Self::All => return NaiveDate::MIN..=today,
+        };
+        today - Months::new(month_count) + Days::new(1)..=today
     }
 }
 
 /// Returns the points in ascending date order. Fails for a product with neither a page nor points.
 pub async fn list_prices(
     pool: &PgPool,
+    device_id: UnverifiedDeviceId,
     key: &ProductKey,
     range: PriceRange,
 ) -> ApiResult<Vec<PricePoint>> {
-    let today = Utc::now().date_naive();
-    let row = sqlx::query!(
-        r#"SELECT array_agg(date) AS dates, array_agg(price) AS "prices: Vec<Decimal>"
-           FROM (SELECT date, price FROM price_points
-                 WHERE marketplace = $1 AND product_id = $2 AND date > $3 AND date <= $4
-                 ORDER BY date) AS points
-           HAVING count(*) > 0
-               OR EXISTS (SELECT FROM products WHERE marketplace = $1 AND product_id = $2)
-               OR EXISTS (SELECT FROM price_points WHERE marketplace = $1 AND product_id = $2)"#,
-        key.marketplace.code(),
-        key.id.as_str(),
-        range.compute_exclusive_start(today),
-        today,
+    let (marketplace, product_id) = (key.marketplace.code(), key.id.as_str());
+    let recent = sqlx::query!(
+        r#"SELECT history_start_date, first_date AS "first_date?",
+               daily_prices AS "daily_prices?: DailyPrices",
+               (SELECT last_seen_date = current_date FROM devices WHERE id = $3) AS was_seen_today
+           FROM (SELECT) AS one_row
+           LEFT JOIN recent_prices ON marketplace = $1 AND product_id = $2
+           WHERE history_start_date IS NOT NULL
+               OR EXISTS (SELECT FROM products WHERE marketplace = $1 AND product_id = $2)"#,
+        marketplace,
+        product_id,
+        device_id.0,
     )
     .fetch_optional(pool)
-    .await?
-    .ok_or(ApiError::ProductUnavailable)?;
-    Ok(PricePoint::from_columns(
-        row.dates.unwrap_or_default(),
-        row.prices.unwrap_or_default(),
-        key.marketplace.currency(),
-    ))
+    .await?;
+    let was_seen_today = recent.as_ref().and_then(|row| row.was_seen_today);
+    device_id.authenticate(pool, was_seen_today).await?;
+    let recent = recent.ok_or(ApiError::ProductUnavailable)?;
+
+    let dates = range.compute_dates(Utc::now().date_naive());
+    let currency = key.marketplace.currency();
+    if range != PriceRange::All || recent.history_start_date == recent.first_date {
+        let prices = recent.daily_prices;
+        return Ok(convert_daily_prices(
+            recent.first_date,
+            prices,
+            dates,
+            currency,
+        ));
+    }
+    let points = sqlx::query!(
+        "SELECT date, price FROM price_points
+         WHERE marketplace = $1 AND product_id = $2 AND date <= $3 ORDER BY date",
+        marketplace,
+        product_id,
+        dates.end(),
+    )
+    .map(|row| PricePoint::new(row.date, row.price, currency));
+    Ok(points.fetch_all(pool).await?)
 }
 
 /// The latest known price of a new offer.

@@ -4,6 +4,7 @@ mod history;
 mod summary;
 
 pub use history::{
-    PriceHistory, PricePoint, PriceRange, find_last_price, list_prices, store_observed_price,
+    DailyPrices, PriceHistory, PricePoint, PriceRange, convert_daily_prices, find_last_price,
+    list_prices, store_observed_price,
 };
 pub use summary::{PriceSummary, summarize_prices};

@@ -44,11 +44,10 @@ fn get_variant_name(variant: &impl Serialize) -> &'static str {
     serde_variant::to_variant_name(variant).expect("the value is an enum variant")
 }
 
-/// An item of the `entries` column: a review's ID and its values at the time of the analysis.
+/// An item of the `entries` column: a review's values at the time of the analysis.
 #[derive(Debug, Serialize, Deserialize)]
 #[serde(rename_all = "camelCase")]
 pub struct PageEntry {
-    pub id: i64,
     pub helpful_votes: i32,
     #[serde(default, skip_serializing_if = "Vec::is_empty")]
     pub flags: Vec<Flag>,
@@ -64,6 +63,7 @@ struct PageRow {
     list_key: String,
     page_index: i32,
     total_count: i32,
+    review_ids_literal: String,
     entries_json: String,
 }
 
@@ -112,18 +112,25 @@ fn split_into_pages(
     filter: ReviewFilter,
     sort: ReviewSort,
 ) -> Vec<PageRow> {
-    let entries: Vec<_> = reviews
+    let (review_ids, entries): (Vec<_>, Vec<_>) = reviews
         .iter()
-        .filter_map(|review| build_entry(review, filter))
-        .collect();
-    std::iter::zip(0.., entries.chunks(PAGE_SIZE))
-        .map(|(page_index, page)| PageRow {
+        .filter_map(|review| Some((review.0.id, build_entry(review, filter)?)))
+        .unzip();
+    let pages = std::iter::zip(review_ids.chunks(PAGE_SIZE), entries.chunks(PAGE_SIZE));
+    std::iter::zip(0.., pages)
+        .map(|(page_index, (page_ids, page_entries))| PageRow {
             list_key: build_list_key(filter, sort),
             page_index,
             total_count: entries.len() as i32,
-            entries_json: serde_json::to_string(page).expect("an entry is valid JSON"),
+            review_ids_literal: format_array_literal(page_ids),
+            entries_json: serde_json::to_string(page_entries).expect("an entry is valid JSON"),
         })
         .collect()
+}
+
+/// PostgreSQL has no array of arrays of different lengths, so each is passed as text.
+fn format_array_literal(ids: &[i64]) -> String {
+    format!("{{{}}}", collect_column(ids, i64::to_string).join(","))
 }
 
 /// Returns `None` if `filter` excludes the review.
@@ -139,7 +146,6 @@ fn build_entry((review, assessment): &AssessedReview, filter: ReviewFilter) -> O
         }
     };
     Some(PageEntry {
-        id: review.id,
         helpful_votes: review.helpful_votes,
         flags: assessment.flags.clone(),
         flag_reason: assessment.flag_reason.clone(),
@@ -154,12 +160,16 @@ pub async fn store_review_lists(
     ReviewLists(pages): &ReviewLists,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "INSERT INTO review_pages (analysis_id, list_key, page_index, total_count, entries)
-         SELECT $1, * FROM unnest($2::text[], $3::integer[], $4::integer[], $5::text[]::json[])",
+        "INSERT INTO review_pages (
+             analysis_id, list_key, page_index, total_count, review_ids, entries)
+         SELECT $1, list_key, page_index, total_count, review_ids::bigint[], entries::json
+         FROM unnest($2::text[], $3::integer[], $4::integer[], $5::text[], $6::text[])
+             AS page (list_key, page_index, total_count, review_ids, entries)",
         analysis_id,
         &collect_column(pages, |page| page.list_key.as_str()) as &[&str],
         &collect_column(pages, |page| page.page_index),
         &collect_column(pages, |page| page.total_count),
+        &collect_column(pages, |page| page.review_ids_literal.as_str()) as &[&str],
         &collect_column(pages, |page| page.entries_json.as_str()) as &[&str],
     )
     .execute(&mut **transaction)

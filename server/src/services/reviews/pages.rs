@@ -7,14 +7,14 @@ use std::str::FromStr;
 use analysis::{Flag, TextRange, Topic};
 use chrono::NaiveDate;
 use serde::Serialize;
+use sqlx::PgPool;
 use sqlx::types::Json;
-use sqlx::{PgConnection, PgPool};
 use storefront::ProductKey;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::lists::{PAGE_SIZE, PageEntry, ReviewFilter, ReviewSort, build_list_key};
-use crate::database::collect_column;
+use crate::services::devices::UnverifiedDeviceId;
 use crate::services::error::{ApiError, ApiResult};
 
 #[derive(Serialize, ToSchema)]
@@ -47,6 +47,9 @@ pub struct ReviewPage {
     #[schema(required)]
     next_cursor: Option<String>,
 }
+
+/// A review's ID, stars, date, title, text and whether the purchase was verified.
+type ReviewRow = (i64, i16, NaiveDate, String, String, bool);
 
 /// The key of a page. It names the analysis, so paging is not disturbed by a newer one.
 #[derive(Clone, Copy)]
@@ -82,16 +85,19 @@ fn create_cursor_error() -> ApiError {
 /// Without a cursor, reads the first page of the product's latest ready analysis.
 pub async fn read_review_page(
     pool: &PgPool,
+    device_id: UnverifiedDeviceId,
     key: &ProductKey,
     filter: ReviewFilter,
     sort: ReviewSort,
     cursor: Option<ReviewCursor>,
 ) -> ApiResult<ReviewPage> {
     let page_index = cursor.map_or(0, |cursor| cursor.page_index);
-    let mut connection = pool.acquire().await?;
     let page = sqlx::query!(
         r#"SELECT analysis.id, total_count AS "total_count?",
-               entries AS "entries?: Json<Vec<PageEntry>>"
+               entries AS "entries?: Json<Vec<PageEntry>>", review_ids AS "review_ids?",
+               ARRAY(SELECT (id, stars, date, title, text, verified_purchase) FROM reviews
+                     WHERE id = ANY (review_ids)) AS "rows!: Vec<ReviewRow>",
+               (SELECT last_seen_date = current_date FROM devices WHERE id = $6) AS was_seen_today
            FROM (SELECT id FROM analyses
                  WHERE marketplace = $1 AND product_id = $2 AND status = 'ready'
                      AND id = coalesce($3, id)
@@ -102,10 +108,13 @@ pub async fn read_review_page(
         cursor.map(|cursor| cursor.analysis_id),
         build_list_key(filter, sort),
         i32::from(page_index),
+        device_id.0,
     )
-    .fetch_optional(&mut *connection)
-    .await?
-    .ok_or(ApiError::AnalysisNotFound)?;
+    .fetch_optional(pool)
+    .await?;
+    let was_seen_today = page.as_ref().and_then(|page| page.was_seen_today);
+    device_id.authenticate(pool, was_seen_today).await?;
+    let page = page.ok_or(ApiError::AnalysisNotFound)?;
     if cursor.is_some() && page.total_count.is_none() {
         return Err(create_cursor_error());
     }
@@ -120,37 +129,33 @@ pub async fn read_review_page(
     Ok(ReviewPage {
         analysis_id: page.id,
         total_count,
-        reviews: load_page_reviews(&mut connection, entries).await?,
+        reviews: build_reviews(page.review_ids.unwrap_or_default(), entries, page.rows),
         next_cursor: next_cursor.map(|cursor| cursor.to_string()),
     })
 }
 
-async fn load_page_reviews(
-    connection: &mut PgConnection,
+/// `entries` is parallel to `review_ids`, and `rows` is in any order.
+fn build_reviews(
+    review_ids: Vec<i64>,
     entries: Vec<PageEntry>,
-) -> sqlx::Result<Vec<Review>> {
-    let rows = sqlx::query!(
-        "SELECT id, stars, date, title, text, verified_purchase FROM reviews WHERE id = ANY ($1)",
-        &collect_column(&entries, |entry| entry.id),
-    )
-    .fetch_all(connection)
-    .await?;
-    let mut rows_by_id: HashMap<_, _> = rows.into_iter().map(|row| (row.id, row)).collect();
-    let reviews = entries.into_iter().filter_map(|entry| {
-        let row = rows_by_id.remove(&entry.id)?;
+    rows: Vec<ReviewRow>,
+) -> Vec<Review> {
+    let mut rows_by_id: HashMap<_, _> = rows.into_iter().map(|row| (row.0, row)).collect();
+    let reviews = std::iter::zip(review_ids, entries).filter_map(|(id, entry)| {
+        let (_, stars, date, title, text, verified_purchase) = rows_by_id.remove(&id)?;
         Some(Review {
-            id: row.id.to_string(),
-            stars: row.stars,
-            date: row.date,
-            title: row.title,
-            text: row.text,
+            id: id.to_string(),
+            stars,
+            date,
+            title,
+            text,
             helpful_votes: entry.helpful_votes,
-            verified_purchase: row.verified_purchase,
+            verified_purchase,
             flags: entry.flags,
             flag_reason: entry.flag_reason,
             topics: entry.topics,
             matched_range: entry.matched_range,
         })
     });
-    Ok(reviews.collect())
+    reviews.collect()
 }

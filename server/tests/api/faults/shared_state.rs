@@ -113,6 +113,7 @@ async fn a_deleted_device_is_refused_at_once_by_another_instance(pool: PgPool) {
         format!("/products/{KETTLE}/analysis"),
         format!("/products/{KETTLE}/reviews"),
         format!("/products/{KETTLE}/prices"),
+        format!("/products/{LAMP}/analysis"),
         "/alerts".to_owned(),
         "/notifications".to_owned(),
     ] {

@@ -14,7 +14,9 @@ fn build_history(runs: &[(&str, usize)]) -> PriceHistory {
     PriceHistory {
         today,
         start_date: dates.first().copied(),
-        past_year: PricePoint::from_columns(dates, prices, "USD"),
+        past_year: std::iter::zip(dates, prices)
+            .map(|(date, price)| PricePoint::new(date, price, "USD"))
+            .collect(),
     }
 }
 

@@ -68,6 +68,7 @@ for (const [name, getValues, expectedValues] of COVERAGE) {
 for (const [kind, flag] of [
   ['copied', 'pattern'],
   ['reviewerSet', 'pattern'],
+  ['generated', 'aiText'],
   ['burst', 'burst'],
 ]) {
   test(`the catalog shows ${kind} reviews with the ${flag} flag`, async ({ device }) => {

@@ -59,6 +59,13 @@ test('a test that lacked data is not shown as zero flags', async () => {
   expect(screen.getByText('burst not tested')).toBeOnTheScreen();
 });
 
+test('a test that could examine few of the reviews says how many', async () => {
+  const testedCounts = { pattern: 100, aiText: 12, burst: 100 };
+  const evidence = { ...SOLID_REPORT.analysis.evidence, testedCounts };
+  await launchWithReport(buildReport({ analysis: buildAnalysis({ evidence }) }));
+  expect(screen.getByText(/15 words or more, so it read only 12\./)).toBeOnTheScreen();
+});
+
 test('reviews that no test could examine are not called unsuspicious', async () => {
   const testedCounts = { pattern: 0, aiText: 0, burst: 0 };
   const evidence = { ...SOLID_REPORT.analysis.evidence, testedCounts };

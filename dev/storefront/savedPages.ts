@@ -4,6 +4,8 @@ import path from 'node:path';
 /** `{marketplace}-{kind}-{product ID}.html`, with an optional suffix such as `-2`. */
 const FILE_NAME = /^(?<marketplace>[a-z]{2})-(?<kind>\w+)-(?<productId>\w{10})(-.+)?\.html$/i;
 
+const STATUSES: Record<string, number> = { not_found: 404, throttled: 503, waf_challenge: 202 };
+
 /** Every marketplace code is its host's top-level domain, except that of amazon.com. */
 function getMarketplaceCode(host: string): string {
   const topLevelDomain = host.slice(host.lastIndexOf('.') + 1);
@@ -24,7 +26,7 @@ export async function findSavedPage(
       fields.productId?.toUpperCase() === productId
     ) {
       return new Response(await readFile(path.join(directory, fileName)), {
-        status: fields.kind === 'not_found' ? 404 : 200,
+        status: STATUSES[fields.kind ?? ''] ?? 200,
         headers: { 'Content-Type': 'text/html; charset=utf-8' },
       });
     }

@@ -13,7 +13,7 @@ import { openReviews } from '../../navigation/routes';
 import { tones } from '../../theme/colors';
 import { useColors } from '../../theme/ThemeContext';
 import { radii } from '../../theme/tokens';
-import { describeSample, describeSkippedTests } from './describeScore';
+import { describeSample, describeTestCoverage } from './describeScore';
 import { FLAG_BADGES, FLAGS } from './labels';
 import { VolumeTimeline } from './VolumeTimeline';
 
@@ -81,7 +81,7 @@ function FlagCount({ flag, report }: { flag: Flag; report: Report }): ReactEleme
 
 export function ReviewBreakdown({ report }: { report: Report }): ReactElement {
   const { reviewsAnalysed, flaggedCount, evidence } = report;
-  const footnote = [describeSkippedTests(evidence), describeSample(report)].join(' ').trim();
+  const footnote = [describeTestCoverage(report), describeSample(report)].join(' ').trim();
   const hasTimeline =
     evidence.bursts.length > 0 ||
     (reviewsAnalysed >= MIN_TIMELINE_REVIEW_COUNT && evidence.volume.buckets.length > 1);

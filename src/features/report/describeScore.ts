@@ -129,10 +129,16 @@ const TEST_REQUIREMENTS = {
 };
 
 /** Explains the tests that lacked data, which is different from finding nothing. */
-export function describeSkippedTests({ testedCounts }: Evidence): string {
-  return FLAGS.filter((flag) => testedCounts[flag] === 0)
-    .map((flag) => `The ${FLAG_BADGES[flag].shortLabel} test needs ${TEST_REQUIREMENTS[flag]}.`)
-    .join(' ');
+export function describeTestCoverage({ evidence, reviewsAnalysed }: Report): string {
+  return FLAGS.flatMap((flag) => {
+    const testedCount = evidence.testedCounts[flag];
+    const requirement = `The ${FLAG_BADGES[flag].shortLabel} test needs ${TEST_REQUIREMENTS[flag]}`;
+    if (testedCount === 0) {
+      return `${requirement}.`;
+    }
+    const isMinority = testedCount < reviewsAnalysed / 2;
+    return isMinority ? `${requirement}, so it read only ${formatInteger(testedCount)}.` : [];
+  }).join(' ');
 }
 
 export function describeSample(report: Report): string {

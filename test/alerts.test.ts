@@ -97,6 +97,14 @@ describe('the Watchlist', () => {
     expect(screen.getByText(/^Last checked 13 h ago/)).toBeOnTheScreen();
   });
 
+  test('shows the latest price each time it is opened', async () => {
+    const phone = await launchWithAlert();
+    await openTab('Check');
+    await phone.postPrice(HEADPHONES.id, '47.00');
+    await openTab('Watchlist');
+    expect(screen.getByText('$47.00')).toBeOnTheScreen();
+  });
+
   test('says when a pull to refresh fails', async () => {
     const phone = await launchWithAlert();
     phone.override('GET /alerts', () => buildProblem(500, 'internal'));

@@ -17,7 +17,7 @@ body {
   width: 390px;
   height: min(844px, 100vh - 68px);
   border: 10px solid #101512;
-  border-radius: 36px;
+  border-radius: 28px;
 }
 
 #panel {
@@ -53,6 +53,10 @@ select {
   border-radius: 10px;
   background: #f7f7f3;
   font: inherit;
+}
+
+input {
+  width: 180px;
 }
 
 button {

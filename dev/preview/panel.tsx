@@ -74,7 +74,7 @@ function PriceSection({ products }: { products: DemoProduct[] }): ReactElement {
             </option>
           ))}
         </select>
-        <input name="price" aria-label="New price" placeholder="39.99" size={8} required />
+        <input name="price" aria-label="New price" placeholder="39.99" required />
         <button>Post price</button>
       </form>
       <output>{status}</output>

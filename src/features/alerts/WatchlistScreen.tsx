@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { FlatList, RefreshControl, View } from 'react-native';
 
@@ -62,6 +62,8 @@ export function WatchlistScreen(): ReactElement {
   const { data: alerts, isLoading, isUnavailable, refetch } = useAlerts();
   const listRef = useRef<FlatList<Alert>>(null);
   useScrollToTop(listRef);
+  // The socket reports changes of status, but not every new price.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
   const [isRefreshing, setIsRefreshing] = useState(false);
   // The ID stays set while the sheet closes, so that its content does not vanish first.
   const [sheet, setSheet] = useState({ alertId: '', isOpen: false });

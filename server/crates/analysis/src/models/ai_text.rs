@@ -2,6 +2,8 @@
 
 use std::sync::LazyLock;
 
+use rustc_hash::{FxBuildHasher, FxHashSet};
+
 use super::features::{FeatureGroup, FeatureKind, Features, hash_ngrams, hash_sequence};
 use super::linear_model::LinearModel;
 use super::normalized_text::{NormalizedText, is_sentence_end, is_word};
@@ -101,7 +103,7 @@ fn hash_style_measures(tokens: &[&str]) -> Vec<u64> {
         previous_length = length;
     }
 
-    let mut seen_words = rustc_hash::FxHashSet::default();
+    let mut seen_words = FxHashSet::with_capacity_and_hasher(tokens.len(), FxBuildHasher);
     for token in tokens {
         add_measure(StyleMeasure::TokenLength, token.len().min(13));
         if !is_word(token) {

@@ -1,7 +1,8 @@
 //! A review's text as a set of word bigrams, without product names.
 
 use std::cmp::Ordering;
-use std::collections::HashSet;
+
+use rustc_hash::FxHashSet;
 
 use crate::text::{combine_hashes, hash_word, is_unspaced_script, split_words};
 
@@ -55,7 +56,7 @@ impl BigramSet {
 }
 
 pub struct BigramExtractor {
-    title_words: HashSet<u64>,
+    title_words: FxHashSet<u64>,
 }
 
 struct Word {

@@ -1,6 +1,7 @@
 //! Real, unlabelled reviews. Every flag on them counts as a false flag.
 
 use std::path::Path;
+use std::time::Instant;
 
 use analysis::models::{is_review_positive, predict_positive_probability};
 use analysis::{AnalysisInput, Flag, Review, ReviewAssessment, analyze_reviews};
@@ -48,7 +49,9 @@ pub fn assess_reviews(reviews: Vec<Review>) -> Vec<ReviewAssessment> {
 }
 
 pub fn measure_flags(products: &[Product]) -> Vec<Row> {
+    let start = Instant::now();
     let mut assessments: Vec<_> = products.iter().cloned().flat_map(assess_reviews).collect();
+    let seconds_per_review = start.elapsed().as_secs_f64() / assessments.len() as f64;
     assessments.retain(|assessment| !assessment.is_duplicate);
     let compute_rate = |flag| -> Rate {
         assessments
@@ -75,6 +78,10 @@ pub fn measure_flags(products: &[Product]) -> Vec<Row> {
         create_row("Burst flags on real reviews", compute_rate(Flag::Burst)),
         create_row("Pattern flags on real reviews", compute_rate(Flag::Pattern)),
         create_row("All flags on real reviews", any_flag_rate),
+        create_row(
+            "Analysis time per 5,000 real reviews",
+            format!("{:.2} s", 5_000.0 * seconds_per_review),
+        ),
     ]
 }
 

@@ -3,6 +3,7 @@
 use std::collections::HashMap;
 
 use chrono::NaiveDate;
+use xxhash_rust::xxh3::xxh3_64;
 
 use crate::input::{OtherReview, ReviewerHistory};
 use crate::sample::SampleReview;
@@ -27,10 +28,11 @@ pub enum ReviewerMatch {
 
 /// One reviewer's reviews of two other products. The field order is the sort order.
 #[derive(PartialEq, Eq, PartialOrd, Ord)]
-struct ProductPair<'a> {
-    product_keys: [&'a str; 2],
+struct ProductPair {
+    product_hashes: [u64; 2],
     dates: [NaiveDate; 2],
-    reviewer_id: &'a str,
+    /// The index of the reviewer's first review of this product.
+    review_index: usize,
 }
 
 /// Returns one item per review. `reviews` must be in ascending date order.
@@ -38,40 +40,44 @@ pub fn find_reviewer_matches(
     reviews: &[SampleReview],
     histories: &HashMap<String, ReviewerHistory>,
 ) -> Vec<ReviewerMatch> {
-    let mut matches: HashMap<&str, ReviewerMatch> = HashMap::new();
+    let mut matches = vec![ReviewerMatch::Untested; reviews.len()];
+    let mut first_indexes: HashMap<&str, usize> = HashMap::new();
+    let mut repeat_indexes = Vec::new();
     let mut pairs = Vec::new();
-    for review in reviews {
+    for (index, review) in reviews.iter().enumerate() {
         let Some((reviewer_id, history)) = review
             .reviewer_id
             .and_then(|id| histories.get_key_value(id))
         else {
             continue;
         };
-        if matches.contains_key(reviewer_id.as_str()) {
+        let first_index = *first_indexes.entry(reviewer_id).or_insert(index);
+        if first_index != index {
+            repeat_indexes.push((index, first_index));
             continue;
         }
         let other_reviews = select_other_reviews(review, history);
         if !other_reviews.is_empty() {
-            matches.insert(reviewer_id, ReviewerMatch::Independent);
+            matches[index] = ReviewerMatch::Independent;
         }
         if (review.date - history.first_seen).num_days() <= NEW_REVIEWER_DAYS {
-            pairs.extend(list_product_pairs(reviewer_id, &other_reviews));
+            pairs.extend(list_product_pairs(index, &other_reviews));
         }
     }
 
     pairs.sort_unstable();
-    for same_products in pairs.chunk_by(|left, right| left.product_keys == right.product_keys) {
+    for same_products in pairs.chunk_by(|left, right| left.product_hashes == right.product_hashes) {
         let members = find_set_members(same_products);
-        let reviewer_count = members.len();
-        for reviewer_id in members {
-            matches.insert(reviewer_id, ReviewerMatch::Member { reviewer_count });
+        for &index in &members {
+            matches[index] = ReviewerMatch::Member {
+                reviewer_count: members.len(),
+            };
         }
     }
-    reviews
-        .iter()
-        .map(|review| review.reviewer_id.and_then(|id| matches.get(id)))
-        .map(|found| found.copied().unwrap_or(ReviewerMatch::Untested))
-        .collect()
+    for (index, first_index) in repeat_indexes {
+        matches[index] = matches[first_index];
+    }
+    matches
 }
 
 /// Returns at most one review per product, sorted by product key.
@@ -103,35 +109,33 @@ fn select_other_reviews<'a>(
     others
 }
 
-fn list_product_pairs<'a>(
-    reviewer_id: &'a str,
-    others: &[&'a OtherReview],
-) -> impl Iterator<Item = ProductPair<'a>> {
+fn list_product_pairs(
+    review_index: usize,
+    others: &[&OtherReview],
+) -> impl Iterator<Item = ProductPair> {
     others.iter().enumerate().flat_map(move |(index, first)| {
         others[index + 1..].iter().map(move |second| ProductPair {
-            product_keys: [&first.product_key, &second.product_key],
+            product_hashes: [first, second].map(|other| xxh3_64(other.product_key.as_bytes())),
             dates: [first.date, second.date],
-            reviewer_id,
+            review_index,
         })
     })
 }
 
-/// `pairs` all name the same two products and are sorted by date.
-fn find_set_members<'a>(pairs: &[ProductPair<'a>]) -> Vec<&'a str> {
+/// Returns the members' review indexes. `pairs` name the same two products and are sorted by date.
+fn find_set_members(pairs: &[ProductPair]) -> Vec<usize> {
     let is_simultaneous = |window: &&[ProductPair]| {
-        window.iter().all(|left| {
-            window.iter().all(|right| {
-                (0..2).all(|side| {
-                    (left.dates[side] - right.dates[side]).num_days() <= MAX_SPREAD_DAYS
-                })
-            })
+        (0..2).all(|side| {
+            let dates = window.iter().map(|pair| pair.dates[side]);
+            let bounds = dates.clone().min().zip(dates.max());
+            bounds.is_some_and(|(first, last)| (last - first).num_days() <= MAX_SPREAD_DAYS)
         })
     };
     let mut members: Vec<_> = pairs
         .windows(MIN_SET_SIZE)
         .filter(is_simultaneous)
         .flatten()
-        .map(|pair| pair.reviewer_id)
+        .map(|pair| pair.review_index)
         .collect();
     members.sort_unstable();
     members.dedup();

@@ -32,30 +32,39 @@ static MODEL: LazyLock<LinearModel> = LazyLock::new(|| {
 
 /// The stars decide, except that text decides 3 stars and clearly negative text overrules more.
 pub fn is_review_positive(stars: u8, title: &str, text: &str) -> bool {
-    let predict = || predict_positive_probability(title, text);
-    match stars {
-        ..=2 => false,
-        3 => predict().is_some_and(|probability| probability >= 0.5),
-        4.. => predict().is_none_or(|probability| probability >= CONFIDENT_NEGATIVE_PROBABILITY),
+    if stars <= 2 {
+        return false;
+    }
+    let text = normalize_review(title, text);
+    let probability = MODEL.predict_probability(&extract_sentiment_features(&text));
+    // Language detection is costly, so it runs only when the text would change the result.
+    if stars == 3 {
+        probability >= 0.5 && text.is_english()
+    } else {
+        probability >= CONFIDENT_NEGATIVE_PROBABILITY || !text.is_english()
     }
 }
 
 /// Returns `None` when the review has no words or is not English.
 pub fn predict_positive_probability(title: &str, text: &str) -> Option<f64> {
+    let text = normalize_review(title, text);
+    text.is_english()
+        .then(|| MODEL.predict_probability(&extract_sentiment_features(&text)))
+}
+
+fn normalize_review(title: &str, text: &str) -> NormalizedText {
     let title = title.trim();
     let is_generated = GENERATED_TITLES
         .iter()
         .any(|generated| title.eq_ignore_ascii_case(generated));
-    let text = if title.is_empty() || is_generated {
+    if title.is_empty() || is_generated {
         NormalizedText::new(text)
     } else {
         NormalizedText::new(&format!(
             "{}. {text}",
             title.trim_end_matches(['.', '!', '?'])
         ))
-    };
-    text.is_english()
-        .then(|| MODEL.predict_probability(&extract_sentiment_features(&text)))
+    }
 }
 
 pub fn extract_sentiment_features(text: &NormalizedText) -> Features {

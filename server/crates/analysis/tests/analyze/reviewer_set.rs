@@ -1,5 +1,5 @@
 use analysis::{
-    AnalysisInput, AnalysisResult, OtherReview, ReviewerHistory, analyze_reviews,
+    AnalysisInput, AnalysisResult, OtherReview, Review, ReviewerHistory, analyze_reviews,
     compute_text_fingerprint,
 };
 
@@ -24,8 +24,8 @@ fn create_history(delay_days: u64) -> ReviewerHistory {
     }
 }
 
-/// Analyses one review per history, each written 10 days ago with the text "Nice".
-fn analyze_histories(histories: impl Iterator<Item = ReviewerHistory>) -> AnalysisResult {
+/// Creates one review per history, each written 10 days ago with the text "Nice".
+fn create_input(histories: impl Iterator<Item = ReviewerHistory>) -> AnalysisInput {
     let mut input = AnalysisInput::new(Vec::new(), TODAY);
     for history in histories {
         let review = create_review(4, 10, "Nice");
@@ -34,7 +34,11 @@ fn analyze_histories(histories: impl Iterator<Item = ReviewerHistory>) -> Analys
             .insert(review.reviewer_id.clone().unwrap(), history);
         input.reviews.push(review);
     }
-    analyze_reviews(&input)
+    input
+}
+
+fn analyze_histories(histories: impl Iterator<Item = ReviewerHistory>) -> AnalysisResult {
+    analyze_reviews(&create_input(histories))
 }
 
 #[test]
@@ -98,4 +102,14 @@ fn same_review_under_a_variant_of_this_product_is_no_history() {
     };
     let summary = analyze_histories(std::iter::repeat_n(history, 6)).summary;
     assert_eq!(summary.evidence.tested_counts.pattern, 0);
+}
+
+#[test]
+fn reviewer_with_two_reviews_counts_once() {
+    let mut input = create_input((0..3).map(create_history));
+    input.reviews.push(Review {
+        date: get_date(3),
+        ..input.reviews[0].clone()
+    });
+    assert_eq!(analyze_reviews(&input).summary.flagged_count, 0);
 }

@@ -49,6 +49,12 @@ test('the appearance survives a restart', async () => {
   expect(screen.getByText('Fairstar')).toHaveStyle({ color: darkColors.text });
 });
 
+test('"About the score" states the measured error rates', async () => {
+  await launchInSettings();
+  await pressControl(/About the score/);
+  expect(screen.getByRole('heading', { name: 'How often it is wrong' })).toBeOnTheScreen();
+});
+
 describe('analytics', () => {
   test('an event carries only its name', async () => {
     const phone = new TestPhone();

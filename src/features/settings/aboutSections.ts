@@ -50,12 +50,45 @@ export const ABOUT_SECTIONS: { title: string; rows: AboutRow[] }[] = [
       ),
       explainBadge(
         FLAG_BADGES.aiText,
-        'Writing that our test finds at least 80% likely to be AI-written.',
+        'Writing that scores 80% or more on our test for the style of AI text.',
       ),
       explainBadge(
         FLAG_BADGES.burst,
         'Far more five-star or one-star reviews in two days than the product usually gets.',
       ),
+    ],
+  },
+  {
+    // These repeat docs/scoring.md, rounded. Update both after each evaluation.
+    title: 'How often it is wrong',
+    rows: [
+      {
+        title: 'Ordinary reviews flagged',
+        figure: '1.2%',
+        description: 'About 1 in 85, in a test on 24,776 real reviews written up to 2020.',
+      },
+      {
+        title: 'AI text missed',
+        figure: '33%',
+        description:
+          'Of AI-written product reviews in our test. It misses more in unfamiliar styles.',
+      },
+      {
+        title: 'Copies missed',
+        figure: '3%',
+        description: 'Of copies that we planted with a tenth of their words changed.',
+      },
+      {
+        title: 'Bursts missed',
+        figure: '<1%',
+        description: 'Of reviews that we planted in two-day campaigns of ten.',
+      },
+      {
+        title: 'Problem reports misread',
+        figure: '14%',
+        description:
+          'On sentences new to it, when first tested. It also missed 1 in 4. A red flag needs 3 reviews, and you can read each one.',
+      },
     ],
   },
   {

@@ -1,8 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { createFakeApi } from '../dev/api/createFakeApi';
-import { createFakePlatform } from '../dev/fakes/createFakePlatform';
+import { createFakeApi, type FakeApi } from '../dev/api/createFakeApi';
+import { createFakePlatform, type FakePlatform } from '../dev/fakes/createFakePlatform';
 import { App } from '../src/App';
 import { dismissToast } from '../src/store/toast';
 import { MemoryStorage } from './MemoryStorage';
@@ -24,6 +24,8 @@ export function buildProblem(status, code, headers = {}) {
 
 /** The whole app on fake device interfaces and a fake clock, connected in process to the fake API. */
 export class TestPhone {
+  readonly server: FakeApi;
+  readonly platform: FakePlatform;
   storage = new MemoryStorage();
   /** Every request, as "METHOD /path". */
   requests = [];

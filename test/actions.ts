@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SOLID_REPORT } from '../dev/api/cannedReports';
+import { TOAST_DURATION_MS } from '../src/store/toast';
 import { advanceTime, launchPhone } from './TestPhone';
 
 export const HEADPHONES = SOLID_REPORT.analysis.product;
 export const OFFLINE_BANNER = 'Offline – showing saved data.';
-export const UNDO_PERIOD_MS = 6000;
+export const UNDO_PERIOD_MS = TOAST_DURATION_MS;
 
 /** Long enough for a check to pass its stages, or for a sheet to open or close. */
 const SETTLE_TIME_MS = 1000;

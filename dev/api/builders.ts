@@ -1,10 +1,10 @@
 // Test data builders. Each returns a valid response object with `overrides` applied.
 import { v4 as createUuid } from 'uuid';
 
-import type { Alert, Notification, Product, Report, Review } from '../../src/api/types';
+import type { Notification, Product, Report, Review } from '../../src/api/types';
 import { getDateDaysAgo } from '../catalog/history';
 import { buildProductUrl } from '../catalog/marketplaces';
-import type { CannedReport } from './cannedReport';
+import type { CannedReport } from './buildCannedReport';
 import { SOLID_REPORT } from './cannedReports';
 
 export function buildProduct(overrides: Partial<Product> = {}): Product {
@@ -45,23 +45,6 @@ export function buildReview(overrides: Partial<Review> = {}): Review {
     flagReason: null,
     topics: [],
     matchedRange: null,
-    ...overrides,
-  };
-}
-
-export function buildAlert(overrides: Partial<Alert> = {}): Alert {
-  const product = overrides.product ?? buildProduct();
-  return {
-    id: createUuid(),
-    productId: product.id,
-    marketplace: product.marketplace,
-    targetPrice: '40.00',
-    status: 'watching',
-    createdAt: new Date().toISOString(),
-    triggeredAt: null,
-    triggeredPrice: null,
-    product,
-    sparkline: SOLID_REPORT.analysis.priceSummary.sparkline,
     ...overrides,
   };
 }

@@ -10,7 +10,7 @@ import {
   SPEAKER,
 } from '../catalog/products';
 import type { DemoProduct, DemoReview, ReviewKind } from '../catalog/types';
-import { buildCannedReport } from './cannedReport';
+import { buildCannedReport } from './buildCannedReport';
 
 /** Organic reviews are split into positive (4 or 5 stars) and critical ones. */
 type ReviewCategory = Exclude<ReviewKind, 'organic'> | 'positive' | 'critical';

@@ -37,8 +37,8 @@ test('allows a refresh after ten minutes', async () => {
 
   jest.advanceTimersByTime(10 * 60 * 1000);
 
-  const ticket = await sendRequest('POST', '/analyses', { url: product.url, refresh: true });
-  expect(ticket.status).toBe('pending');
+  const reference = await sendRequest('POST', '/analyses', { url: product.url, refresh: true });
+  expect(reference.status).toBe('pending');
 });
 
 test('serves 28 unflagged reviews out of 40', async () => {

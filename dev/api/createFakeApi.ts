@@ -4,7 +4,7 @@ import type { Alert } from '../../src/api/types';
 import { SPECIAL_LINKS } from '../catalog/links';
 import type { DemoLink } from '../catalog/types';
 import { runAlertJob, serializeAlert } from './alerts';
-import type { CannedReport } from './cannedReport';
+import type { CannedReport } from './buildCannedReport';
 import { BULK_REPORTS, LISTED_REPORTS } from './cannedReports';
 import { startCheck } from './checks';
 import { createProblemResponse, ProblemError } from './requests';

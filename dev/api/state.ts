@@ -7,7 +7,7 @@ import type {
   Product,
 } from '../../src/api/types';
 import type { components } from '../../src/api/schema';
-import type { CannedReport } from './cannedReport';
+import type { CannedReport } from './buildCannedReport';
 
 export type Device = components['schemas']['Device'];
 

@@ -23,12 +23,12 @@ export interface CannedReport {
   prices: PricePoint[];
 }
 
-export interface CannedRedFlag extends Pick<RedFlag, 'topic' | 'title' | 'severity'> {
+interface CannedRedFlag extends Pick<RedFlag, 'topic' | 'title' | 'severity'> {
   /** Selects the reviews behind the red flag, and the matched range in each. */
   pattern: RegExp;
 }
 
-export interface ReportDefinition {
+interface ReportDefinition {
   product: DemoProduct;
   reviews?: DemoReview[];
   scores?: Pick<Report, 'score' | 'verdict' | 'authenticity' | 'sentiment' | 'trend'>;
@@ -70,8 +70,8 @@ function convertProduct(product: DemoProduct): Product {
 
 function convertReview(review: DemoReview, redFlags: CannedRedFlag[]): Review {
   const { id, stars, date, title, text, helpfulVotes, verifiedPurchase } = review;
-  const suspicion = FLAGS[review.kind];
-  const redFlag = suspicion ? undefined : redFlags.find(({ pattern }) => pattern.test(text));
+  const cannedFlag = FLAGS[review.kind];
+  const redFlag = cannedFlag ? undefined : redFlags.find(({ pattern }) => pattern.test(text));
   const match = redFlag?.pattern.exec(text);
   return {
     id,
@@ -81,8 +81,8 @@ function convertReview(review: DemoReview, redFlags: CannedRedFlag[]): Review {
     text,
     helpfulVotes,
     verifiedPurchase,
-    flags: suspicion ? [suspicion.flag] : [],
-    flagReason: suspicion?.reason ?? null,
+    flags: cannedFlag ? [cannedFlag.flag] : [],
+    flagReason: cannedFlag?.reason ?? null,
     topics: redFlag ? [redFlag.topic] : [],
     matchedRange: match ? { start: match.index, end: match.index + match[0].length } : null,
   };
@@ -159,7 +159,7 @@ export function buildCannedReport(definition: ReportDefinition): CannedReport {
   const hasNewOffer = product.offerStatus === 'new';
   const prices =
     hasNewOffer && product.currentPrice ? recordPrice(history, product.currentPrice) : history;
-  const shortageNote = reviews.length === 0 ? 'notEnoughReviews' : 'limitedReviews';
+  const reviewCountNote = reviews.length === 0 ? 'notEnoughReviews' : 'limitedReviews';
   const analysis: Report = {
     id,
     productId: product.id,
@@ -178,7 +178,7 @@ export function buildCannedReport(definition: ReportDefinition): CannedReport {
       burst: selectFlagged(reviews, 'burst').length,
     },
     adjustedRating: getMeanStars(unflagged),
-    note: reviews.length < 10 ? shortageNote : null,
+    note: reviews.length < 10 ? reviewCountNote : null,
     evidence: {
       scoreRange: scores.score === null ? null : { low: scores.score - 4, high: scores.score + 3 },
       sampleRating: getMeanStars(reviews),

@@ -69,7 +69,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['*.config.js', '**/*.cjs'],
+    files: ['*.config.js'],
     languageOptions: { sourceType: 'commonjs', globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

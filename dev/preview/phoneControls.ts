@@ -2,7 +2,7 @@ import type { NotificationPermission } from '../../src/platform/types';
 import type { FakePlatform } from '../fakes/createFakePlatform';
 
 /** The state of the phone itself, which outlives a reload of the app. */
-export interface SystemState {
+interface SystemState {
   isConnected: boolean;
   permission: NotificationPermission;
 }

@@ -14,7 +14,7 @@ const PRICE_CHANGE = z.object({
     .pipe(z.number().positive()),
 });
 
-export interface ControlTarget {
+interface ControlTarget {
   listLinks(): DemoLink[];
   /** Changes the price and runs the alert job. Returns false for an unknown `productId`. */
   postPrice(productId: string, price: number): boolean | Promise<boolean>;

@@ -6,7 +6,7 @@ const MARK_UNITS = 64;
 
 type ElementId = 'background' | 'star' | 'check';
 
-export interface Layout {
+interface Layout {
   /** The image's width and height in pixels. */
   size: number;
   /** The width of the centered mark divided by `size`. */

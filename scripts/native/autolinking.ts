@@ -2,7 +2,7 @@ import { runReactNativeCli } from '../project';
 
 interface Autolinking {
   project: {
-    android: { packageName: string; mainActivity: string };
+    android: { packageName: string };
     ios: { xcodeProject: { name: string } };
   };
   dependencies: Record<

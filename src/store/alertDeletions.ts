@@ -11,7 +11,7 @@ const alertDeletionSchema = z.object({
   dueAt: z.number(),
 });
 
-export type AlertDeletion = z.infer<typeof alertDeletionSchema>;
+type AlertDeletion = z.infer<typeof alertDeletionSchema>;
 
 export const alertDeletionsRecord = defineRecord('alertDeletions', z.array(alertDeletionSchema));
 

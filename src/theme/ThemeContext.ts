@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { darkColors, lightColors, type Colors } from './colors';
 
-export type ThemeName = 'light' | 'dark';
+type ThemeName = 'light' | 'dark';
 
 export const ThemeContext = createContext<ThemeName>('light');
 

@@ -1,3 +1,4 @@
+import { createBufferedEmitter } from '../../src/platform/bufferedEmitter';
 import type {
   NotificationPermission,
   PushEvent,
@@ -5,7 +6,6 @@ import type {
   PushNotification,
   Unsubscribe,
 } from '../../src/platform/types';
-import { EventQueue } from './EventQueue';
 
 export class FakePushGateway implements PushGateway {
   permission: NotificationPermission = 'notRequested';
@@ -14,7 +14,7 @@ export class FakePushGateway implements PushGateway {
   isForeground = true;
   settingsOpenCount = 0;
   readonly shownNotifications: PushNotification[] = [];
-  private readonly events = new EventQueue<PushEvent>();
+  private readonly events = createBufferedEmitter<PushEvent>();
 
   async getPermission(): Promise<NotificationPermission> {
     return this.permission;

@@ -1,5 +1,5 @@
+import { createBufferedEmitter } from '../../src/platform/bufferedEmitter';
 import type { KeyValueStorage, PlatformAdapters } from '../../src/platform/types';
-import { EventQueue } from './EventQueue';
 import { FakeNetwork, type Transport } from './FakeNetwork';
 import { FakePushGateway } from './FakePushGateway';
 
@@ -16,7 +16,7 @@ export interface FakePlatform extends PlatformAdapters {
 }
 
 export function createFakePlatform(storage: KeyValueStorage, transport: Transport): FakePlatform {
-  const shares = new EventQueue<string[]>();
+  const shares = createBufferedEmitter<string[]>();
   const platform: FakePlatform = {
     osName: 'ios',
     appVersion: 'preview',

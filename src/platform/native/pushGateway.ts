@@ -6,8 +6,8 @@ import notifee, {
   type Notification,
 } from 'react-native-notify-kit';
 import { v4 as generateUuid } from 'uuid';
+import { createBufferedEmitter } from '../bufferedEmitter';
 import type { KeyValueStorage, NotificationPermission, PushEvent, PushGateway } from '../types';
-import { createBufferedEmitter } from './bufferedEmitter';
 import {
   PRICE_DROP_CHANNEL,
   parseSystemNotification,

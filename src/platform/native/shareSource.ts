@@ -1,6 +1,6 @@
 import { AppState, Linking } from 'react-native';
+import { createBufferedEmitter } from '../bufferedEmitter';
 import type { ShareSource } from '../types';
-import { createBufferedEmitter } from './bufferedEmitter';
 import NativeShareQueue from './specs/NativeShareQueue';
 
 export function createShareSource(): ShareSource {

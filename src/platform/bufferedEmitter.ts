@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../types';
+import type { Unsubscribe } from './types';
 
 export interface BufferedEmitter<Value> {
   emit(value: Value): void;

@@ -1,23 +1,13 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
+import { pushNotificationSchema } from '../platform/pushNotificationSchema';
 import type { PushNotification } from '../platform/types';
 import { defineRecord } from './records';
 
 const MAX_BANNER_COUNT = 50;
 
-export const bannersRecord = defineRecord<PushNotification[]>(
-  'banners',
-  z.array(
-    z.object({
-      id: z.string(),
-      title: z.string(),
-      body: z.string(),
-      productId: z.string(),
-      marketplace: z.string(),
-    }),
-  ),
-);
+export const bannersRecord = defineRecord('banners', z.array(pushNotificationSchema));
 
 /** Foreground notifications that the user has not answered. The server will not repeat them. */
 export const useBannerStore = create<{ banners: PushNotification[] }>(() => ({ banners: [] }));

@@ -6,8 +6,8 @@ import {
   type AndroidChannel,
   type Notification,
 } from 'react-native-notify-kit';
-import { z } from 'zod';
 import { brandColors } from '../../theme/colors';
+import { pushNotificationSchema } from '../pushNotificationSchema';
 import type { PushNotification } from '../types';
 
 export const PRICE_DROP_CHANNEL: AndroidChannel = {
@@ -17,14 +17,6 @@ export const PRICE_DROP_CHANNEL: AndroidChannel = {
   importance: AndroidImportance.HIGH,
   sound: 'default',
 };
-
-const pushNotificationSchema = z.object({
-  id: z.string(),
-  title: z.string(),
-  body: z.string(),
-  productId: z.string(),
-  marketplace: z.string(),
-});
 
 /** On Android the library renders text as HTML, and product titles come from sellers. */
 function escapeText(text: string): string {

@@ -44,6 +44,10 @@ export function openAboveTabs<Name extends keyof StackParams>(
   navigationRef.dispatch(StackActions.push(name, params));
 }
 
+export function openReport(product: ProductKey): void {
+  openAboveTabs('Report', pickProductKey(product));
+}
+
 export function openReviews(product: ProductKey, filter?: Partial<ReviewFilter>): void {
   navigationRef.navigate('Reviews', { ...pickProductKey(product), filter });
 }

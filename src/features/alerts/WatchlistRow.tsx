@@ -12,8 +12,7 @@ import { Sparkline } from '../../components/Sparkline';
 import { Stat, StatRow } from '../../components/Stat';
 import { SwipeRow } from '../../components/SwipeRow';
 import { Text } from '../../components/Text';
-import { pickProductKey } from '../../lib/productKey';
-import { openAboveTabs } from '../../navigation/routes';
+import { openReport } from '../../navigation/routes';
 import { dequeueAlertDeletion, enqueueAlertDeletion } from '../../store/alertDeletions';
 import { useClock } from '../../store/clock';
 import { showToast, TOAST_DURATION_MS } from '../../store/toast';
@@ -50,7 +49,7 @@ export const WatchlistRow = memo(function WatchlistRow(props: WatchlistRowProps)
   return (
     <SwipeRow
       label={`${product.title}. ${badge.label}. Now ${price}, target ${target}. ${statusMessage ?? ''}`}
-      onPress={() => openAboveTabs('Report', pickProductKey(alert))}
+      onPress={() => openReport(alert)}
       onDelete={deleteAlert}
       surfaceStyle={cardStyles.surface}
       overlay={

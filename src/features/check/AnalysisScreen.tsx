@@ -14,7 +14,7 @@ import { Text } from '../../components/Text';
 import { formatAge } from '../../lib/dates';
 import { parseLink } from '../../lib/link';
 import { pickProductKey, type ProductKey } from '../../lib/productKey';
-import { openAboveTabs, openTab, type ScreenProps } from '../../navigation/routes';
+import { openReport, openTab, type ScreenProps } from '../../navigation/routes';
 import { useIsOnline } from '../../store/connection';
 import { setLinkDraft } from '../../store/pendingLinks';
 import { ReportSkeleton } from '../report/ReportSkeleton';
@@ -30,7 +30,7 @@ function EarlierReportButton({ product }: { product: ProductKey }): ReactElement
     <Button
       variant="outline"
       label={`See report from ${formatAge(report.createdAt)}`}
-      onPress={() => openAboveTabs('Report', pickProductKey(report))}
+      onPress={() => openReport(report)}
     />
   );
 }

@@ -10,8 +10,8 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { pickProductKey, serializeProductKey } from '../../lib/productKey';
-import { openAboveTabs, openTab } from '../../navigation/routes';
+import { serializeProductKey } from '../../lib/productKey';
+import { openReport, openTab } from '../../navigation/routes';
 import { useHistoryStore } from '../../store/history';
 import { spacing } from '../../theme/tokens';
 import { describeEntry, HistoryEntryContent } from '../history/HistoryEntryContent';
@@ -70,7 +70,7 @@ function RecentChecks(): ReactElement {
             key={serializeProductKey(entry)}
             role="button"
             aria-label={describeEntry(entry)}
-            onPress={() => openAboveTabs('Report', pickProductKey(entry))}
+            onPress={() => openReport(entry)}
           >
             <HistoryEntryContent entry={entry} />
           </Touchable>

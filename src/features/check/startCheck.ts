@@ -1,6 +1,6 @@
 import { parseLink } from '../../lib/link';
-import { isSameProduct, pickProductKey } from '../../lib/productKey';
-import { openAboveTabs } from '../../navigation/routes';
+import { isSameProduct } from '../../lib/productKey';
+import { openAboveTabs, openReport } from '../../navigation/routes';
 import { useHistoryStore } from '../../store/history';
 import { isReportCurrent } from '../report/reportAge';
 
@@ -11,7 +11,7 @@ export function startCheck(text: string): void {
     .getState()
     .entries.find((candidate) => link.kind === 'product' && isSameProduct(candidate, link));
   if (entry && isReportCurrent(entry.analysedAt)) {
-    openAboveTabs('Report', pickProductKey(entry));
+    openReport(entry);
   } else {
     openAboveTabs('Analysis', { text });
   }

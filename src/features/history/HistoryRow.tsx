@@ -3,8 +3,7 @@ import { Keyboard, View } from 'react-native';
 
 import { Divider } from '../../components/Card';
 import { SwipeRow } from '../../components/SwipeRow';
-import { pickProductKey } from '../../lib/productKey';
-import { openAboveTabs } from '../../navigation/routes';
+import { openReport } from '../../navigation/routes';
 import { removeHistoryEntry, saveHistoryEntry, type HistoryEntry } from '../../store/history';
 import { showToast } from '../../store/toast';
 import { createStylesHook } from '../../theme/ThemeContext';
@@ -31,7 +30,7 @@ export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps): Reac
   return (
     <SwipeRow
       label={describeEntry(entry)}
-      onPress={() => openAboveTabs('Report', pickProductKey(entry))}
+      onPress={() => openReport(entry)}
       onDelete={() => deleteEntry(entry)}
       surfaceStyle={[styles.surface, isFirst && styles.first, isLast && styles.last]}
     >

@@ -1,9 +1,8 @@
 import { readdirSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { renderAsync } from '@resvg/resvg-js';
 import { Hono } from 'hono';
+import sharp from 'sharp';
 
 const ILLUSTRATION_DIRECTORY = path.join(__dirname, 'illustrations');
 const IMAGE_WIDTH = 480;
@@ -13,12 +12,12 @@ export function createImageRoutes(): Hono {
   const routes = new Hono();
   for (const fileName of readdirSync(ILLUSTRATION_DIRECTORY)) {
     routes.get(`/${path.parse(fileName).name}.png`, async (context) => {
-      const image = await renderAsync(await readFile(path.join(ILLUSTRATION_DIRECTORY, fileName)), {
-        background: 'white',
-        fitTo: { mode: 'width', value: IMAGE_WIDTH },
-        font: { loadSystemFonts: false },
-      });
-      return context.body(new Uint8Array(image.asPng()), 200, { 'Content-Type': 'image/png' });
+      const image = await sharp(path.join(ILLUSTRATION_DIRECTORY, fileName))
+        .resize({ width: IMAGE_WIDTH })
+        .flatten({ background: 'white' })
+        .png()
+        .toBuffer();
+      return context.body(new Uint8Array(image), 200, { 'Content-Type': 'image/png' });
     });
   }
   return routes;

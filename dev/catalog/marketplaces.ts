@@ -1,3 +1,4 @@
+import { getFractionDigits } from '../../src/lib/money';
 import type { DemoListing, DemoMarketplace } from './types';
 
 export const MARKETPLACES = {
@@ -14,5 +15,5 @@ export function buildProductUrl(key: Pick<DemoListing, 'marketplace' | 'productI
 
 /** Formats `amount` as the API's decimal string, in the minor unit of `currency`. */
 export function formatDecimal(amount: number, currency: string): string {
-  return amount.toFixed(currency === 'JPY' ? 0 : 2);
+  return amount.toFixed(getFractionDigits(currency));
 }

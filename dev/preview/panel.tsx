@@ -2,17 +2,10 @@ import { useEffect, useReducer, useState, type ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import type { NotificationPermission } from '../../src/platform/types';
+import type { DemoLink } from '../catalog/types';
 import type { PhoneControls } from './phoneControls';
 
 const POLL_INTERVAL_MS = 300;
-
-interface DemoProduct {
-  productId: string;
-  title: string;
-  url: string;
-  price: string | null;
-  description: string;
-}
 
 const phoneWindow = (document.getElementById('phone') as HTMLIFrameElement).contentWindow as Window;
 
@@ -47,7 +40,7 @@ function PhoneSection({ phone }: { phone: PhoneControls }): ReactElement {
   );
 }
 
-function PriceSection({ products }: { products: DemoProduct[] }): ReactElement {
+function PriceSection({ products }: { products: DemoLink[] }): ReactElement {
   const [status, setStatus] = useState('');
   async function postPrice(form: FormData): Promise<void> {
     const response = await fetch('/control/prices', {
@@ -87,7 +80,7 @@ function ShareSection({
   products,
 }: {
   phone: PhoneControls;
-  products: DemoProduct[];
+  products: DemoLink[];
 }): ReactElement {
   const [text, setText] = useState('');
   return (
@@ -117,7 +110,7 @@ function ShareSection({
   );
 }
 
-function Panel({ products }: { products: DemoProduct[] }): ReactElement | null {
+function Panel({ products }: { products: DemoLink[] }): ReactElement | null {
   // The fakes are plain objects in another frame, so the panel polls them.
   const [, rerender] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
@@ -138,7 +131,7 @@ function Panel({ products }: { products: DemoProduct[] }): ReactElement | null {
   );
 }
 
-const products: DemoProduct[] = import.meta.env.HAS_CONTROLS
+const products: DemoLink[] = import.meta.env.HAS_CONTROLS
   ? await (await fetch('/control/products')).json()
   : [];
 createRoot(document.getElementById('panel') as HTMLElement).render(<Panel products={products} />);

@@ -12,6 +12,7 @@ import {
   POWER_BANK,
   VACUUM,
 } from '../../dev/catalog/products';
+import { DAY_MS } from '../../src/lib/dates';
 import type { Analysis, Review } from '../../src/api/types';
 import { type ApiDevice, test } from './fixtures';
 
@@ -110,7 +111,7 @@ test('the daypack has ten years of prices with a gap', async ({ device }) => {
 
   const points = await device.getJson(`/products/${DAYPACK.productId}/prices?range=All`);
 
-  const dayCount = (Date.parse(points.at(-1).date) - Date.parse(points[0].date)) / 86_400_000;
+  const dayCount = (Date.parse(points.at(-1).date) - Date.parse(points[0].date)) / DAY_MS;
   expect(dayCount).toBeGreaterThanOrEqual(3650);
   expect(points.length).toBeLessThan(dayCount);
 });

@@ -1,4 +1,5 @@
 // Replaces the server's responses for states that the demo catalog cannot produce on demand.
+import { HOUR_MS } from '../../src/lib/dates';
 import type { Phone } from '../support/Phone';
 
 export const ANALYSIS_PATH = /\/api\/(analyses\/|products\/\w+\/analysis)/;
@@ -35,5 +36,5 @@ export function editResponse(phone: Phone, path: RegExp, editBody: (body) => unk
 }
 
 export function getTimeHoursAgo(hourCount: number) {
-  return new Date(Date.now() - hourCount * 3_600_000).toISOString();
+  return new Date(Date.now() - hourCount * HOUR_MS).toISOString();
 }

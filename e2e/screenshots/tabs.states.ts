@@ -1,4 +1,5 @@
 import * as catalog from '../../dev/catalog/products';
+import { DAY_MS } from '../../src/lib/dates';
 import { captureState } from './captureState';
 import {
   ALERT_PATH,
@@ -115,7 +116,7 @@ async function openHistory(phone) {
   ];
   const daysAgo = [12, 9, 5, 3, 1, 0];
   for (const [index, product] of products.entries()) {
-    await phone.page.clock.setSystemTime(realTime - daysAgo[index] * 86_400_000);
+    await phone.page.clock.setSystemTime(realTime - daysAgo[index] * DAY_MS);
     await phone.openReport(product);
   }
   await relaunchInTab(phone, 'History');

@@ -72,7 +72,7 @@ function listWarningsOfKind(kind: Evidence['warnings'][number], report: Report):
   }
 }
 
-/** What a good score must not hide, with the dangers first. */
+/** The warnings shown under the verdict at any score, with the `danger` tone sorted first. */
 export function listWarnings(report: Report): VerdictWarning[] {
   return report.evidence.warnings
     .flatMap((kind) => listWarningsOfKind(kind, report))
@@ -90,6 +90,9 @@ function describeTrend({ trendBasis }: Evidence): string {
   );
 }
 
+/** The weight of each sub-score in the server's score formula. */
+export const WEIGHT_PERCENTS = { authenticity: 50, sentiment: 30, trend: 20 };
+
 export interface SubScore {
   name: string;
   weightPercent: number;
@@ -103,19 +106,19 @@ export function listSubScores(report: Report): SubScore[] {
   return [
     {
       name: 'Authenticity',
-      weightPercent: 50,
+      weightPercent: WEIGHT_PERCENTS.authenticity,
       value: report.authenticity ?? 0,
       explanation: `No flag on ${formatInteger(unflaggedCount)} of ${formatCount(report.reviewsAnalysed, 'review')}.`,
     },
     {
       name: 'Sentiment',
-      weightPercent: 30,
+      weightPercent: WEIGHT_PERCENTS.sentiment,
       value: report.sentiment ?? 0,
       explanation: `Positive in ${positiveCount} of ${formatCount(unflaggedCount, 'unflagged review')}.`,
     },
     {
       name: 'Trend',
-      weightPercent: 20,
+      weightPercent: WEIGHT_PERCENTS.trend,
       value: report.trend ?? 0,
       explanation: describeTrend(report.evidence),
     },

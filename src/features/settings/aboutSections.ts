@@ -1,7 +1,8 @@
+import type { BadgeProps } from '../../components/Badge';
 import type { IconName } from '../../components/Icon';
 import type { Tone } from '../../theme/colors';
+import { WEIGHT_PERCENTS } from '../report/describeScore';
 import { DEAL_BADGES, FLAG_BADGES, VERDICT_STYLES } from '../report/labels';
-import type { BadgeProps } from '../../components/Badge';
 
 interface AboutRow {
   title: string;
@@ -19,15 +20,19 @@ export const ABOUT_SECTIONS: { title: string; rows: AboutRow[] }[] = [
   {
     title: 'The formula',
     rows: [
-      { title: 'Authenticity', figure: '50%', description: 'The share of reviews with no flag.' },
+      {
+        title: 'Authenticity',
+        figure: `${WEIGHT_PERCENTS.authenticity}%`,
+        description: 'The share of reviews with no flag.',
+      },
       {
         title: 'Sentiment',
-        figure: '30%',
+        figure: `${WEIGHT_PERCENTS.sentiment}%`,
         description: 'The share of unflagged reviews that are positive, by their stars and words.',
       },
       {
         title: 'Trend',
-        figure: '20%',
+        figure: `${WEIGHT_PERCENTS.trend}%`,
         description: 'Stars in the last 90 days against earlier ones. 50 means no change.',
       },
     ],

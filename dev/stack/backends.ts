@@ -1,17 +1,11 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { upgradeWebSocket } from '@hono/node-server';
-
-import { createFakeApi } from '../api/createFakeApi';
-import type { FakeSocket } from '../api/sockets';
-import { createImageRoutes } from '../catalog/images';
-import { formatPriceFile, formatReviewFile } from '../catalog/importFiles';
-import { DEMO_PRODUCTS } from '../catalog/products';
 import type { DemoLink } from '../catalog/types';
 import { createFakeStorefront } from '../storefront/createFakeStorefront';
 import { createControlApp } from './control';
 import { assertDatabaseIsReachable, type DisposableDatabase, recreateDatabase } from './database';
+import { importCatalog } from './importCatalog';
 import { listenOnLoopback } from './listen';
 import { assertRustIsInstalled } from './prerequisites';
 import { buildServer, createServerCommand, type ServerSetup, startServer } from './rustServer';
@@ -77,28 +71,6 @@ export async function startDemoBackend(
   return { apiUrl, controlUrl, links: storefront.listLinks() };
 }
 
-async function importCatalog(
-  supervisor: Supervisor,
-  setup: ServerSetup,
-  directory: string,
-): Promise<void> {
-  const importFile = async (fileName: string, content: string, args: string[]): Promise<void> => {
-    if (content !== '') {
-      const file = path.join(directory, fileName);
-      await writeFile(file, content);
-      await supervisor.runCommand(createServerCommand(setup, [...args, file]));
-    }
-  };
-  for (const product of DEMO_PRODUCTS) {
-    const { productId } = product;
-    const marketplace = `--marketplace=${product.marketplace}`;
-    const reviewArgs = ['import-reviews', marketplace];
-    const priceArgs = ['import-prices', marketplace, `--product-id=${productId}`];
-    await importFile(`${productId}.jsonl`, formatReviewFile(product), reviewArgs);
-    await importFile(`${productId}.csv`, formatPriceFile(product), priceArgs);
-  }
-}
-
 /** Starts the Rust server with the developer's own settings and database. */
 export async function startLiveBackend(
   supervisor: Supervisor,
@@ -108,30 +80,4 @@ export async function startLiveBackend(
   await assertDatabaseIsReachable(settings.databaseUrl);
   const setup = { executable: await buildServer(supervisor), env: {} };
   return { apiUrl: await startServer(supervisor, setup, settings.apiAddress), links: [] };
-}
-
-/** Serves the stand-in API, with its images and the control routes, on `port`. */
-export async function startFakeBackend(port: number): Promise<Backend> {
-  const api = createFakeApi();
-  const app = createControlApp(api);
-  app.route('/images', createImageRoutes());
-  app.get(
-    '/ws',
-    upgradeWebSocket(() => {
-      let socket: FakeSocket;
-      return {
-        onOpen(_event, client) {
-          socket = api.connectSocket({
-            onMessage: (frame) => client.send(frame),
-            onClose: (code) => client.close(code),
-          });
-        },
-        onMessage: (event) => socket.send(String(event.data)),
-        onClose: () => socket.close(),
-      };
-    }),
-  );
-  app.all('*', (context) => api.fetch(context.req.raw));
-  const apiUrl = await listenOnLoopback(app, port);
-  return { apiUrl, controlUrl: apiUrl, links: api.listLinks() };
 }

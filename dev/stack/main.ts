@@ -1,6 +1,7 @@
 // Starts one development stack and stops it on Ctrl-C: `main.ts demo|live|app|e2e`.
-import { type Backend, startDemoBackend, startFakeBackend, startLiveBackend } from './backends';
+import { type Backend, startDemoBackend, startLiveBackend } from './backends';
 import { E2E_PORTS } from './e2eAddresses';
+import { startFakeBackend } from './fakeBackend';
 import { startMetro, startPreview } from './frontends';
 import { assertPortIsFree } from './prerequisites';
 import { loadEnvironment, LOOPBACK_HOST, parseSettings, type Settings } from './settings';
@@ -68,6 +69,7 @@ async function startTestStack(settings: Settings): Promise<void> {
       serverEnv: {
         MAX_REGISTRATIONS_PER_HOUR: '100000',
         MAX_CHECKS_PER_HOUR: '100000',
+        MAX_ADDRESS_CHECKS_PER_HOUR: '100000',
         STOREFRONT_REQUESTS_PER_SECOND: '1000',
         // A running `npm run dev` may hold this port.
         METRICS_ADDRESS: undefined,

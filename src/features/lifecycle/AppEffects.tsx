@@ -5,6 +5,7 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { persistStores } from '../../store/persistence';
 import { useAlertDeletionQueue } from '../alerts/useAlertDeletionQueue';
 import { useLiveUpdates } from '../notifications/useLiveUpdates';
+import { usePushSubscription } from '../notifications/usePushSubscription';
 import { useShareBacklog } from '../share/useShareBacklog';
 import { useShareIntake } from '../share/useShareIntake';
 import { useClockUpdates } from './useClockUpdates';
@@ -26,5 +27,6 @@ export function AppEffects(): null {
   useShareBacklog();
   useClockUpdates();
   useMountEvent('appOpened');
+  usePushSubscription();
   return null;
 }

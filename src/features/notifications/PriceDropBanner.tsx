@@ -1,57 +1,29 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTrackEvent } from '../../api/events';
-import { queryKeys } from '../../api/queryClient';
 import { IconButton } from '../../components/Button';
 import { IconCircle } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { pickProductKey, type ProductKey } from '../../lib/productKey';
-import { openAboveTabs } from '../../navigation/routes';
-import { usePlatform } from '../../platform/PlatformContext';
-import { dismissBanner, enqueueBanner, useBannerStore } from '../../store/banners';
+import { dismissBanner, useBannerStore } from '../../store/banners';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { durations, radii, spacing } from '../../theme/tokens';
+import { useOpenNotification } from './useOpenNotification';
 
 /**
- * Shows notifications that arrive in the foreground and opens those that the user taps. A banner
- * stays until it is answered, because it is the only time that the notification is shown.
+ * Shows the oldest notification that arrived in the foreground. A banner stays until it is opened
+ * or dismissed, because it is the only time that the notification is shown.
  */
 export function PriceDropBanner(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { pushGateway } = usePlatform();
-  const queryClient = useQueryClient();
-  const trackEvent = useTrackEvent();
+  const openNotification = useOpenNotification();
   const notification = useBannerStore((state) => state.banners[0]);
   useAnnouncement(notification && `${notification.title}. ${notification.body}`);
-
-  const openNotification = useCallback(
-    (product: ProductKey) => {
-      trackEvent('notificationOpened');
-      void queryClient.invalidateQueries({ queryKey: queryKeys.getProduct(product) });
-      openAboveTabs('Report', pickProductKey(product));
-    },
-    [queryClient, trackEvent],
-  );
-
-  useEffect(
-    () =>
-      pushGateway.onNotification((event) => {
-        if (event.type === 'opened') {
-          openNotification(event.notification);
-        } else {
-          enqueueBanner(event.notification);
-        }
-      }),
-    [pushGateway, openNotification],
-  );
 
   if (!notification) {
     return null;

@@ -28,7 +28,10 @@ function composeNotification(
 }
 
 /** Resolves with whether the user has now seen `notification`. */
-async function showOnce(platform: PlatformAdapters, notification: Notification): Promise<boolean> {
+async function showNotificationOnce(
+  platform: PlatformAdapters,
+  notification: Notification,
+): Promise<boolean> {
   const { storage, pushGateway } = platform;
   const [shownIds, deletions, settings] = await Promise.all([
     shownIdsRecord.read(storage),
@@ -62,7 +65,7 @@ export async function deliverNotification(
   platform: PlatformAdapters,
   notification: Notification,
 ): Promise<void> {
-  const delivery = previousDelivery.then(() => showOnce(platform, notification));
+  const delivery = previousDelivery.then(() => showNotificationOnce(platform, notification));
   previousDelivery = delivery.catch(() => null);
   if (await delivery) {
     const params = { path: { id: notification.id } };

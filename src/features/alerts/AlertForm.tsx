@@ -20,21 +20,25 @@ import { useIsOnline } from '../../store/connection';
 import { useSettingsStore } from '../../store/settings';
 import { useMoneyFormatter } from '../../store/useMoneyFormatter';
 import { spacing } from '../../theme/tokens';
-import { describePeriod } from '../prices/describePrice';
+import { describePeriod, hasPriceStats } from '../prices/describePrice';
 import { selectPoints } from '../prices/priceRange';
-import { hasPriceStats } from '../prices/PriceStats';
-import { describeSaveError, isValidTarget, parseTarget, subtractTenPercent } from './target';
+import { describeSaveError } from './describeAlert';
+import { isValidTarget, parseTarget, subtractTenPercent } from './target';
 
 const MAX_INPUT_LENGTH = 20;
 
-interface TargetOutlookProps {
+interface TargetFrequencyNoteProps {
   productKey: ProductKey;
   summary: PriceSummary | undefined;
   amount: string | null;
 }
 
 /** How often the price has met the target, which tells whether it is realistic. */
-function TargetOutlook({ productKey, summary, amount }: TargetOutlookProps): ReactElement {
+function TargetFrequencyNote({
+  productKey,
+  summary,
+  amount,
+}: TargetFrequencyNoteProps): ReactElement {
   const points = usePrices(productKey).data;
   let message = 'We check the price at least every 6 hours and tell you once.';
   if (amount && points && summary && hasPriceStats(summary)) {
@@ -142,7 +146,7 @@ export function AlertForm({
           />
         ))}
       </View>
-      <TargetOutlook productKey={productKey} summary={summary} amount={amount} />
+      <TargetFrequencyNote productKey={productKey} summary={summary} amount={amount} />
       {!isOnline && (
         <Notice
           tone="warning"

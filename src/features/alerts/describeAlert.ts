@@ -1,10 +1,13 @@
+import { MAX_ACTIVE_ALERTS } from '../../api/alerts';
+import { getErrorCode } from '../../api/errors';
 import type { Alert } from '../../api/types';
 import type { BadgeProps } from '../../components/Badge';
 import type { NoticeProps } from '../../components/Notice';
 import { formatAge, getAgeMs, HOUR_MS } from '../../lib/dates';
 import type { MoneyFormatter } from '../../store/useMoneyFormatter';
+import { TARGET_NOT_BELOW_PRICE } from './target';
 
-/** Twice the interval at which the server checks a watched product. */
+/** Twice the server's 6-hour limit between checks of a watched product. */
 const OVERDUE_CHECK_AGE_MS = 12 * HOUR_MS;
 
 export const NOTIFICATIONS_OFF_HINT = 'Enable notifications in Settings to get alerts.';
@@ -53,4 +56,17 @@ export function describeRowStatus(alert: Alert, formatPrice: MoneyFormatter): st
     return `Last checked ${formatAge(product.updatedAt)}, so the price may have changed.`;
   }
   return product.offerStatus === 'new' ? null : 'No new offer right now. We’ll keep checking.';
+}
+
+export function describeSaveError(error: Error): string {
+  switch (getErrorCode(error)) {
+    case 'targetNotBelowPrice':
+      return TARGET_NOT_BELOW_PRICE;
+    case 'alertLimitReached':
+      return `You already have ${MAX_ACTIVE_ALERTS} active alerts. Remove one from your watchlist to add this one.`;
+    case 'priceUnavailable':
+      return 'This product has no price to track right now.';
+    default:
+      return 'Couldn’t save the alert. Please try again.';
+  }
 }

@@ -1,9 +1,7 @@
-import { MAX_ACTIVE_ALERTS } from '../../api/alerts';
-import { getErrorCode } from '../../api/errors';
 import { fromMinorUnits, getFractionDigits, toMinorUnits } from '../../lib/money';
 import { parseAmount, type AmountError } from '../../lib/parseAmount';
 
-const TARGET_NOT_BELOW_PRICE = 'Target must be below the current price.';
+export const TARGET_NOT_BELOW_PRICE = 'Target must be below the current price.';
 
 function describeAmountError(error: AmountError, currency: string): string {
   const hasMinorUnit = getFractionDigits(currency) > 0;
@@ -39,17 +37,4 @@ export function parseTarget(
 /** Rounds down, so that the target is at least 10% below `currentPrice`. */
 export function subtractTenPercent(currentPrice: string, currency: string): string {
   return fromMinorUnits(Math.floor((toMinorUnits(currentPrice, currency) * 9) / 10), currency);
-}
-
-export function describeSaveError(error: Error): string {
-  switch (getErrorCode(error)) {
-    case 'targetNotBelowPrice':
-      return TARGET_NOT_BELOW_PRICE;
-    case 'alertLimitReached':
-      return `You already have ${MAX_ACTIVE_ALERTS} active alerts. Remove one from your watchlist to add this one.`;
-    case 'priceUnavailable':
-      return 'This product has no price to track right now.';
-    default:
-      return 'Couldn’t save the alert. Please try again.';
-  }
 }

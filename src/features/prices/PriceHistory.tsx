@@ -8,9 +8,10 @@ import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatDate, getCurrentEpochDay, toEpochDay } from '../../lib/dates';
 import { useMoneyFormatter } from '../../store/useMoneyFormatter';
+import { hasPriceStats } from './describePrice';
 import { PriceChart } from './PriceChart';
 import { getRangeStartDay, RANGE_OPTIONS, selectPoints, type PriceRange } from './priceRange';
-import { hasPriceStats, PriceStats } from './PriceStats';
+import { PriceStats } from './PriceStats';
 import { RecentChanges } from './RecentChanges';
 
 interface PriceHistoryProps {

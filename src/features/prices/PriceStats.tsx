@@ -6,11 +6,6 @@ import { Text } from '../../components/Text';
 import { useMoneyFormatter } from '../../store/useMoneyFormatter';
 import { describeShortHistory } from './describePrice';
 
-/** One point would only repeat the current price three times. */
-export function hasPriceStats(summary: PriceSummary): boolean {
-  return summary.pointCount > 1;
-}
-
 export function PriceStats({
   summary,
   currency,

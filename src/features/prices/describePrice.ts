@@ -6,6 +6,11 @@ import type { MoneyFormatter } from '../../store/useMoneyFormatter';
 
 const DEAL_LABEL_POINT_COUNT = 30;
 
+/** One point would only repeat the current price three times. */
+export function hasPriceStats(summary: PriceSummary): boolean {
+  return summary.pointCount > 1;
+}
+
 /** The start of the history if it is under a year long. The low and high then run from there. */
 function getShortHistoryStart({ historyStartDate }: PriceSummary): string | null {
   const isShort = historyStartDate && getCurrentEpochDay() - toEpochDay(historyStartDate) < 364;

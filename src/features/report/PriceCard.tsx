@@ -11,8 +11,8 @@ import { pickProductKey } from '../../lib/productKey';
 import { navigationRef } from '../../navigation/routes';
 import { useMoneyFormatter } from '../../store/useMoneyFormatter';
 import { CurrentPrice } from '../prices/CurrentPrice';
-import { describeDiscount } from '../prices/describePrice';
-import { hasPriceStats, PriceStats } from '../prices/PriceStats';
+import { describeDiscount, hasPriceStats } from '../prices/describePrice';
+import { PriceStats } from '../prices/PriceStats';
 
 const SPARKLINE_HEIGHT = 48;
 

@@ -163,6 +163,7 @@ describe('the Watchlist', () => {
     const phone = await launchWithAlert();
     phone.override('', () => Promise.reject(new TypeError('Network request failed')));
     fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true);
     await advanceTime();
     expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
   });

@@ -4,7 +4,7 @@ import { HEADPHONES, RICE_COOKER, LAPTOP } from '../dev/catalog/products';
 import { test } from './support/fixtures';
 import { applySmallScreen, listLayoutProblems } from './support/layoutAudit';
 
-async function openTab(phone, product, name) {
+async function trackProductAndOpenTab(phone, product, name) {
   await phone.trackProduct(product, String(Math.floor(product.offer.price * 0.9)));
   await phone.getTab(name).tap();
 }
@@ -16,9 +16,9 @@ async function openFromReport(phone, product, buttonName, expectedText) {
 }
 
 const SCREENS = {
-  Check: (phone, product) => openTab(phone, product, 'Check'),
-  Watchlist: (phone, product) => openTab(phone, product, 'Watchlist'),
-  History: (phone, product) => openTab(phone, product, 'History'),
+  Check: (phone, product) => trackProductAndOpenTab(phone, product, 'Check'),
+  Watchlist: (phone, product) => trackProductAndOpenTab(phone, product, 'Watchlist'),
+  History: (phone, product) => trackProductAndOpenTab(phone, product, 'History'),
   Report: (phone, product) => phone.openReport(product),
   Reviews: (phone, product) => openFromReport(phone, product, /^View reviews/, /\d shown$/),
   Prices: (phone, product) => openFromReport(phone, product, /^Price history/, '1Y'),

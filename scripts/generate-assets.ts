@@ -64,7 +64,7 @@ function writeCatalogContents(assetName: string, contents: object): void {
   writeAsset(`${IOS_CATALOG}/${assetName}/Contents.json`, `${json}\n`);
 }
 
-function describeAppearance(value: string): object {
+function buildAppearanceFields(value: string): object {
   return value === 'light' ? {} : { appearances: [{ appearance: 'luminosity', value }] };
 }
 
@@ -80,7 +80,7 @@ async function writeIosIcon(): Promise<void> {
     const filename = `${appearance}.png`;
     writeAsset(`${IOS_CATALOG}/AppIcon.appiconset/${filename}`, image);
     const idiom = { idiom: 'universal', platform: 'ios', size: '1024x1024' };
-    return { ...describeAppearance(appearance), filename, ...idiom };
+    return { ...buildAppearanceFields(appearance), filename, ...idiom };
   });
   writeCatalogContents('AppIcon.appiconset', { images });
 }
@@ -101,7 +101,7 @@ function writeIosBackgroundColor(): void {
   const colors = Object.entries(themes).map(([appearance, { background }]) => {
     const [red, green, blue] = [1, 3, 5].map((index) => `0x${background.slice(index, index + 2)}`);
     const color = { 'color-space': 'srgb', components: { alpha: '1.000', red, green, blue } };
-    return { ...describeAppearance(appearance), color, idiom: 'universal' };
+    return { ...buildAppearanceFields(appearance), color, idiom: 'universal' };
   });
   writeCatalogContents('Background.colorset', { colors });
 }

@@ -4,7 +4,7 @@ import { collectNotifications } from '../src/features/notifications/collectNotif
 import { deleteRow, HEADPHONES, launchWithAlert, pressControl, settleScreen } from './actions';
 import { advanceTime, buildProblem, launchPhone, TestPhone } from './TestPhone';
 
-function listShown(phone) {
+function listShownNotifications(phone) {
   return phone.platform.pushGateway.shownNotifications;
 }
 
@@ -27,7 +27,10 @@ test('tapping the in-app banner opens the report with the new price', async () =
 test('a tap that launches the app opens the report with the new price', async () => {
   const phone = await dropPriceWhileClosed();
   await collectNotifications(phone.platform);
-  phone.platform.pushGateway.emit({ type: 'opened', notification: listShown(phone)[0] });
+  phone.platform.pushGateway.emit({
+    type: 'opened',
+    notification: listShownNotifications(phone)[0],
+  });
   await phone.launch();
   expect(screen.getByText('Product report')).toBeOnTheScreen();
   expect(screen.getAllByText('$39.99')).not.toHaveLength(0);
@@ -37,9 +40,9 @@ test('a reconnect catches up on a drop that happened offline', async () => {
   const phone = await launchWithAlert();
   await phone.setConnected(false);
   await phone.postPrice(HEADPHONES.id, '39.99');
-  expect(listShown(phone)).toEqual([]);
+  expect(listShownNotifications(phone)).toEqual([]);
   await phone.setConnected(true);
-  expect(listShown(phone)).toHaveLength(1);
+  expect(listShownNotifications(phone)).toHaveLength(1);
 });
 
 test('a notification whose acknowledgement failed is not shown again', async () => {
@@ -48,14 +51,14 @@ test('a notification whose acknowledgement failed is not shown again', async () 
   await phone.postPrice(HEADPHONES.id, '39.99');
   await phone.restart();
   expect(phone.requests.filter((request) => request.startsWith('DELETE /notif'))).toHaveLength(2);
-  expect(listShown(phone)).toHaveLength(1);
+  expect(listShownNotifications(phone)).toHaveLength(1);
 });
 
 test('a notification for an alert that the user has just deleted is not shown', async () => {
   const phone = await launchWithAlert();
   await deleteRow(HEADPHONES);
   await phone.postPrice(HEADPHONES.id, '39.99');
-  expect(listShown(phone)).toEqual([]);
+  expect(listShownNotifications(phone)).toEqual([]);
 });
 
 test('undoing the delete releases the withheld notification', async () => {
@@ -63,7 +66,7 @@ test('undoing the delete releases the withheld notification', async () => {
   await deleteRow(HEADPHONES);
   await phone.postPrice(HEADPHONES.id, '39.99');
   await pressControl('Undo');
-  expect(listShown(phone)).toHaveLength(1);
+  expect(listShownNotifications(phone)).toHaveLength(1);
 });
 
 test('an unanswered banner is still there after a restart', async () => {
@@ -77,7 +80,7 @@ describe('background fetch', () => {
   test('shows a notification once when two runs overlap', async () => {
     const phone = await dropPriceWhileClosed();
     await Promise.all([collectNotifications(phone.platform), collectNotifications(phone.platform)]);
-    expect(listShown(phone)).toHaveLength(1);
+    expect(listShownNotifications(phone)).toHaveLength(1);
   });
 
   test('does not acknowledge a notification that it failed to show', async () => {
@@ -86,7 +89,7 @@ describe('background fetch', () => {
     jest.spyOn(phone.platform.pushGateway, 'showNotification').mockRejectedValueOnce(failure);
     await expect(collectNotifications(phone.platform)).rejects.toBe(failure);
     await collectNotifications(phone.platform);
-    expect(listShown(phone)).toHaveLength(1);
+    expect(listShownNotifications(phone)).toHaveLength(1);
   });
 
   test('makes no request before the first launch', async () => {

@@ -13,7 +13,7 @@ export interface EmptyStateProps {
   title: string;
   message: string;
   tone?: Tone;
-  /** The buttons that lead on from this state. */
+  /** The action buttons, rendered below `message`. */
   children?: ReactNode;
 }
 
@@ -21,7 +21,7 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
   const { icon, title, message, tone = 'primary', children } = props;
   const colors = useColors();
   const softColor = colors[tones[tone].soft];
-  // An invitation is tinted as a whole. A problem is a plain card with a tinted icon.
+  // The `primary` tone tints the panel. Every other tone tints only the icon tile.
   const [panelColor, borderColor, tileColor] =
     tone === 'primary'
       ? [softColor, softColor, colors.surface]

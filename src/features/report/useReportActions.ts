@@ -6,7 +6,7 @@ import { useMoneyFormatter, type MoneyFormatter } from '../../store/useMoneyForm
 import { describeMissingScore, describeVerdict, listWarnings } from './describeScore';
 import { DEAL_BADGES } from './labels';
 
-/** The shared text keeps the warnings, so that the verdict never travels without them. */
+/** Includes every warning of `report`, because the verdict alone can be misleading. */
 function composeShareText(report: Report, formatPrice: MoneyFormatter): string {
   const { product, score, verdict, priceSummary } = report;
   const hasDealLabel = priceSummary.dealLabel !== 'NotEnoughData';

@@ -12,7 +12,10 @@ function hasSupportedLink(text: string): boolean {
   return parseLink(text).kind !== 'unsupported';
 }
 
-/** The latest share gets the screen. The links that it displaces go to the backlog. */
+/**
+ * Navigates for the last item of `texts`. Supported links among the earlier items, and a draft that
+ * the last item overwrites while offline, are added to the backlog.
+ */
 function handleSharedTexts(texts: string[]): void {
   const latestText = texts.at(-1) ?? '';
   const displacedTexts = texts.slice(0, -1);

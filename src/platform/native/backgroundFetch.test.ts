@@ -23,7 +23,7 @@ const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').moc
 const warn = jest.spyOn(console, 'warn').mockImplementation();
 const job = jest.fn();
 
-function launch(osName, appState) {
+function launchApp(osName, appState) {
   Platform.OS = osName;
   setAppState(appState);
   registerBackgroundFetch(job);
@@ -43,7 +43,7 @@ describe('on iOS', () => {
   test('finishes the task only after the job, in a background launch too', async () => {
     let resolveJob;
     job.mockReturnValue(new Promise((resolve) => (resolveJob = resolve)));
-    launch('ios', 'background');
+    launchApp('ios', 'background');
     getCallbacks().onEvent('task-1');
     await flushPromises();
     expect(library.finish).not.toHaveBeenCalled();
@@ -54,21 +54,21 @@ describe('on iOS', () => {
 
   test('finishes the task when the job rejects', async () => {
     job.mockRejectedValue(new Error('offline'));
-    launch('ios', 'background');
+    launchApp('ios', 'background');
     getCallbacks().onEvent('task-1');
     await flushPromises();
     expect(library.finish.mock.calls).toEqual([['task-1']]);
   });
 
   test('finishes the task on a timeout', () => {
-    launch('ios', 'background');
+    launchApp('ios', 'background');
     getCallbacks().onTimeout('task-1');
     expect(library.finish.mock.calls).toEqual([['task-1']]);
   });
 
   test('only logs a warning when Background App Refresh is off', async () => {
     library.configure.mockRejectedValueOnce(new Error('1'));
-    launch('ios', 'active');
+    launchApp('ios', 'active');
     await flushPromises();
     expect(warn).toHaveBeenCalledTimes(1);
   });
@@ -76,7 +76,7 @@ describe('on iOS', () => {
 
 describe('on Android', () => {
   test('schedules fetches that outlive the activity and a reboot', () => {
-    launch('android', 'active');
+    launchApp('android', 'active');
     const [config] = library.configure.mock.lastCall;
     expect(config).toMatchObject({
       stopOnTerminate: false,
@@ -86,14 +86,14 @@ describe('on Android', () => {
   });
 
   test('does not reschedule in a headless launch until the app is opened', () => {
-    launch('android', 'background');
+    launchApp('android', 'background');
     expect(library.configure).not.toHaveBeenCalled();
     setAppState('active');
     expect(library.configure).toHaveBeenCalledTimes(1);
   });
 
   test('runs the job inside a headless task while the activity exists', async () => {
-    launch('android', 'active');
+    launchApp('android', 'active');
     getCallbacks().onEvent('task-1');
     expect(job).not.toHaveBeenCalled();
 
@@ -108,7 +108,7 @@ describe('on Android', () => {
     { timeout: false, jobCallCount: 1 },
     { timeout: true, jobCallCount: 0 },
   ])('finishes a headless event with timeout=$timeout', async ({ timeout, jobCallCount }) => {
-    launch('android', 'background');
+    launchApp('android', 'background');
     const [headlessTask] = library.registerHeadlessTask.mock.lastCall;
     await headlessTask({ taskId: 'task-1', timeout });
     expect(job).toHaveBeenCalledTimes(jobCallCount);

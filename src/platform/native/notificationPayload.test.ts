@@ -7,7 +7,7 @@ const notification = {
 };
 
 /** Returns what the real library, after its validation, passes to its native module on `osName`. */
-async function displayOn(osName: 'ios' | 'android') {
+async function displayNotificationOn(osName: 'ios' | 'android') {
   jest.resetModules();
   const { Platform, TurboModuleRegistry } = jest.requireActual('react-native');
   Platform.OS = osName;
@@ -30,19 +30,19 @@ async function displayOn(osName: 'ios' | 'android') {
 }
 
 test('escapes the text on Android, where it is rendered as HTML', async () => {
-  const { displayed } = await displayOn('android');
+  const { displayed } = await displayNotificationOn('android');
   expect(displayed.title).toBe('Under &lt;$40&gt; &amp; falling');
   expect(displayed.body).toBe('Cable &lt;b&gt;2 m&lt;/b&gt; &amp; adapter');
   expect(displayed.android.style.text).toBe(displayed.body);
 });
 
 test('leaves the text unchanged on iOS', async () => {
-  const { displayed } = await displayOn('ios');
+  const { displayed } = await displayNotificationOn('ios');
   expect(displayed).toMatchObject({ title: notification.title, body: notification.body });
 });
 
 test('posts to the created channel and launches the app on a tap', async () => {
-  const { displayed, channel } = await displayOn('android');
+  const { displayed, channel } = await displayNotificationOn('android');
   expect(displayed.android).toMatchObject({
     channelId: channel.id,
     pressAction: { launchActivity: 'default' },
@@ -50,6 +50,6 @@ test('posts to the created channel and launches the app on a tap', async () => {
 });
 
 test.each(['android', 'ios'] as const)('recovers the original on %s', async (osName) => {
-  const { parsed } = await displayOn(osName);
+  const { parsed } = await displayNotificationOn(osName);
   expect(parsed).toEqual(notification);
 });

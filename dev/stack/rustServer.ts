@@ -20,8 +20,6 @@ export async function buildServer(supervisor: Supervisor): Promise<string> {
       file: 'cargo',
       args: ['build', '--locked', '--bin=fairstar', '--message-format=json-render-diagnostics'],
       cwd: SERVER_DIRECTORY,
-      // The query macros would otherwise compile against DATABASE_URL, which may have no tables.
-      env: { SQLX_OFFLINE: 'true' },
     },
     { showProgress: true },
   );
@@ -42,7 +40,7 @@ export function createServerCommand({ executable, env }: ServerSetup, args: stri
     file: executable,
     args,
     cwd: SERVER_DIRECTORY,
-    // Request logs would scroll the printed links out of view.
+    // Info logs would scroll the printed links out of view.
     env: { RUST_LOG: process.env.RUST_LOG ?? 'warn', ...env },
   };
 }

@@ -8,7 +8,7 @@ CREATE TABLE devices (
     platform          platform NOT NULL,
     push_token        text,
     analytics_opt_out boolean NOT NULL,
-    created_at        timestamptz NOT NULL DEFAULT now(),
+    created_at        timestamptz NOT NULL DEFAULT date_trunc('hour', now()),
     last_seen_date    date NOT NULL DEFAULT current_date
 );
 

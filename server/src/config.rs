@@ -61,6 +61,10 @@ pub struct ServerConfig {
     #[arg(long, env, default_value_t = 60, value_parser = value_parser!(i32).range(1..))]
     pub max_checks_per_hour: i32,
 
+    /// The same checks, per client address and hour.
+    #[arg(long, env, default_value_t = 600, value_parser = value_parser!(i32).range(1..))]
+    pub max_address_checks_per_hour: i32,
+
     /// Open WebSockets per instance.
     #[arg(long, env, default_value_t = 10_000, value_parser = value_parser!(u32).range(1..))]
     pub max_sockets: u32,

@@ -72,7 +72,7 @@ pub async fn apply_timeout<T, E: From<sqlx::Error>>(
         .map_err(|elapsed| sqlx::Error::Io(io::Error::from(elapsed)))?
 }
 
-/// Whether `error` is an outage that a later attempt can outlast, rather than a defect.
+/// Whether `error` is a transient outage rather than a defect.
 pub fn is_database_unavailable(error: &sqlx::Error) -> bool {
     // SQLSTATE: connection exception, insufficient resources, operator intervention, and a
     // database that does not accept connections.

@@ -16,8 +16,11 @@ pub struct Arguments {
 pub async fn run(arguments: Arguments) -> anyhow::Result<()> {
     let pool = connect_database(&arguments.database).await?;
     let storefront = Storefront::new(&arguments.storefront, pool.clone())?;
-    let CheckCounts { checked, failed } = check_watched_products(&pool, &storefront).await?;
+    let CheckCounts {
+        checked_count,
+        failed_count,
+    } = check_watched_products(&pool, &storefront).await?;
     pool.close().await;
-    println!("checked {checked}, failed {failed}");
+    println!("checked {checked_count}, failed {failed_count}");
     Ok(())
 }

@@ -28,6 +28,7 @@ pub struct Arguments {
 
 pub async fn run(arguments: Arguments) -> anyhow::Result<()> {
     let mailer = arguments.mail.map(Mailer::new).transpose()?;
+    analysis::load_detectors();
     let pool = connect_database(&arguments.database).await?;
     let state = AppState::new(arguments.server, &arguments.storefront, pool)?;
     cancel_on_signal(state.shutdown.clone())?;

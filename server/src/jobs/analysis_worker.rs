@@ -19,7 +19,7 @@ use crate::services::storefront_access::{Priority, StorefrontError};
 use crate::state::{AppState, SharedState};
 
 /// Most running checks only wait for a request slot. The limit exceeds the slots that one
-/// marketplace has within a deadline at the default rate, so it cannot hold up the others.
+/// marketplace has within a deadline at the default rate, so it cannot block the others.
 const MAX_CONCURRENT_ANALYSES: usize = 64;
 /// The fallback for a lost NOTIFY, and the resolution of leases and deadlines.
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
@@ -111,7 +111,7 @@ async fn maintain_lease(state: &AppState, claim: &Claim) {
     }
 }
 
-/// Returns `None` for an error that another attempt can outlast; the lease then expires.
+/// Returns `None` for a transient error; the lease then expires.
 fn classify_error(error: &CheckError) -> Option<AnalysisError> {
     match error {
         CheckError::Storefront(StorefrontError::Fetch(

@@ -9,7 +9,7 @@ use storefront::{FetchError, Marketplace, ProductKey};
 use tokio::time::Instant;
 
 use crate::database::apply_timeout;
-use crate::services::ingestion::{observe_product, store_observation};
+use crate::services::ingestion::{observe_product, store_missing_product, store_observation};
 use crate::services::price_schedule::{
     FIRST_RETRY_MINUTES, claim_due_product, list_watched_products, schedule_next_check,
 };
@@ -25,8 +25,8 @@ const CLAIM_TIMEOUT: Duration = Duration::from_secs(10);
 
 #[derive(Clone, Copy, Debug, Default, PartialEq)]
 pub struct CheckCounts {
-    pub checked: usize,
-    pub failed: usize,
+    pub checked_count: usize,
+    pub failed_count: usize,
 }
 
 /// Checks the marketplace's due products until none is left.
@@ -56,8 +56,8 @@ pub async fn check_watched_products(
     }))
     .await?;
     Ok(CheckCounts {
-        checked: counts.iter().map(|count| count.checked).sum(),
-        failed: counts.iter().map(|count| count.failed).sum(),
+        checked_count: counts.iter().map(|count| count.checked_count).sum(),
+        failed_count: counts.iter().map(|count| count.failed_count).sum(),
     })
 }
 
@@ -73,10 +73,10 @@ async fn check_products(
     .buffer_unordered(MAX_CONCURRENT_CHECKS)
     .fold(CheckCounts::default(), |mut counts, (result, key)| {
         match result {
-            Ok(()) => counts.checked += 1,
+            Ok(()) => counts.checked_count += 1,
             Err(error) => {
                 tracing::warn!(url = key.to_url(), %error, "a price check failed");
-                counts.failed += 1;
+                counts.failed_count += 1;
             }
         }
         std::future::ready(counts)
@@ -97,11 +97,14 @@ async fn check_product(
         Ok(observation) if observation.key == *key => {
             store_observation(pool, &observation, priority).await?;
         }
-        // Another product's page or no page: nothing to record, and an early retry would not help.
-        Ok(_) | Err(StorefrontError::Fetch(FetchError::NotFound)) => {
+        // Another product's page: nothing to record, and an early retry would not help.
+        Ok(_) => {
             let mut transaction = pool.begin().await?;
             schedule_next_check(&mut transaction, key).await?;
             transaction.commit().await?;
+        }
+        Err(StorefrontError::Fetch(FetchError::NotFound | FetchError::UnsupportedTarget)) => {
+            store_missing_product(pool, key).await?;
         }
         Err(error) => return Err(error),
     }

@@ -99,8 +99,10 @@ async fn schedule_price_checks(
 }
 
 async fn run_price_checks(state: SharedState, marketplace: Marketplace) -> Marketplace {
-    let CheckCounts { checked, failed } =
-        check_due_products(&state.pool, &state.storefront, marketplace).await;
-    tracing::info!(%marketplace, checked, failed, "checked due prices");
+    let CheckCounts {
+        checked_count,
+        failed_count,
+    } = check_due_products(&state.pool, &state.storefront, marketplace).await;
+    tracing::info!(%marketplace, checked_count, failed_count, "checked due prices");
     marketplace
 }

@@ -1,10 +1,7 @@
-use std::net::SocketAddr;
+use axum::extract::State;
+use axum::http::StatusCode;
 
-use axum::extract::{ConnectInfo, State};
-use axum::http::{HeaderMap, StatusCode};
-
-use super::client_address::find_client_address;
-use super::extractors::Json;
+use super::extractors::{ClientAddress, Json};
 use crate::services::devices::{self, Device, DeviceId, DeviceRegistration, DeviceSettings};
 use crate::services::error::ApiResult;
 use crate::state::SharedState;
@@ -16,11 +13,9 @@ use crate::state::SharedState;
 ))]
 pub async fn register_device(
     State(state): State<SharedState>,
-    ConnectInfo(peer): ConnectInfo<SocketAddr>,
-    headers: HeaderMap,
+    ClientAddress(address): ClientAddress,
     Json(registration): Json<DeviceRegistration>,
 ) -> ApiResult<Json<Device>> {
-    let address = find_client_address(peer.ip(), &headers, &state.config.trusted_proxies);
     let hourly_limit = state.config.max_registrations_per_hour;
     let device = devices::register_device(&state.pool, registration, address, hourly_limit).await?;
     Ok(Json(device))

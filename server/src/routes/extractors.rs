@@ -4,10 +4,11 @@
     reason = "this module wraps axum's extractors"
 )]
 
+use std::net::{IpAddr, SocketAddr};
 use std::time::Duration;
 
-use axum::extract::rejection::{JsonRejection, PathRejection, QueryRejection};
-use axum::extract::{FromRequest, FromRequestParts, Request};
+use axum::extract::rejection::{ExtensionRejection, JsonRejection, PathRejection, QueryRejection};
+use axum::extract::{ConnectInfo, FromRequest, FromRequestParts, Request};
 use axum::http::StatusCode;
 use axum::http::request::Parts;
 use axum::response::{IntoResponse, Response};
@@ -19,6 +20,7 @@ use tokio::time::timeout;
 use utoipa::IntoParams;
 use uuid::Uuid;
 
+use super::client_address::find_client_address;
 use super::middleware::MAX_BODY_BYTES;
 use crate::services::devices::{DeviceId, UnverifiedDeviceId};
 use crate::services::error::{ApiError, ApiResult};
@@ -105,6 +107,26 @@ impl FromRequestParts<SharedState> for DeviceId {
     async fn from_request_parts(parts: &mut Parts, state: &SharedState) -> ApiResult<Self> {
         let device_id = UnverifiedDeviceId::from_request_parts(parts, state).await?;
         device_id.authenticate(&state.pool, None).await
+    }
+}
+
+/// The peer's address, or the one that a trusted proxy forwarded.
+pub struct ClientAddress(pub IpAddr);
+
+impl FromRequestParts<SharedState> for ClientAddress {
+    type Rejection = ExtensionRejection;
+
+    async fn from_request_parts(
+        parts: &mut Parts,
+        state: &SharedState,
+    ) -> Result<Self, Self::Rejection> {
+        let ConnectInfo(peer) = ConnectInfo::<SocketAddr>::from_request_parts(parts, state).await?;
+        let proxies = &state.config.trusted_proxies;
+        Ok(Self(find_client_address(
+            peer.ip(),
+            &parts.headers,
+            proxies,
+        )))
     }
 }
 

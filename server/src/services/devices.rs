@@ -129,7 +129,7 @@ pub async fn delete_device(pool: &PgPool, device_id: DeviceId) -> sqlx::Result<(
     sqlx::query!("DELETE FROM devices WHERE id = $1", device_id.0)
         .execute(&mut *transaction)
         .await?;
-    delete_counter(&mut *transaction, Counter::Checks(device_id)).await?;
+    delete_counter(&mut *transaction, Counter::DeviceChecks(device_id)).await?;
     announce_alert_changes(&mut *transaction, &[device_id.0]).await?;
     transaction.commit().await
 }

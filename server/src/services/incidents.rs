@@ -47,7 +47,11 @@ async fn find_problems(pool: &PgPool) -> sqlx::Result<Vec<String>> {
 }
 
 /// Returns `None` below the thresholds.
-fn describe_failures(latest: &ScopeOutcomes, failure: Outcome, predicate: &str) -> Option<String> {
+fn describe_failures(
+    latest: &ScopeOutcomes,
+    failure: Outcome,
+    description: &str,
+) -> Option<String> {
     let ScopeOutcomes { scope, outcomes } = latest;
     let is_failure = |outcome: &&Outcome| **outcome == failure;
     let failure_count = outcomes.iter().filter(is_failure).count();
@@ -56,7 +60,7 @@ fn describe_failures(latest: &ScopeOutcomes, failure: Outcome, predicate: &str) 
     (failure_count >= MIN_FAILURE_COUNT || consecutive_count >= MIN_CONSECUTIVE_FAILURE_COUNT).then(
         || {
             format!(
-                "{scope}: {failure_count} of the latest {request_count} store requests {predicate}."
+                "{scope}: {failure_count} of the latest {request_count} store requests {description}."
             )
         },
     )

@@ -84,10 +84,27 @@ pub async fn store_observation(
     if let Some(price) = observation.get_new_price() {
         let date = observation.requested_at.date_naive();
         store_observed_price(&mut *transaction, key, date, price).await?;
+        // A price that a later page has replaced is history, and no longer available to buy at.
         if is_latest {
             trigger_alerts(&mut transaction, key, price).await?;
         }
     }
+    schedule_next_check(&mut transaction, key).await?;
+    transaction.commit().await
+}
+
+/// Records that the store has no page for `key`, so that its last price is no longer current.
+pub async fn store_missing_product(pool: &PgPool, key: &ProductKey) -> sqlx::Result<()> {
+    let mut transaction = pool.begin().await?;
+    sqlx::query!(
+        "UPDATE products SET
+             offer_status = 'unavailable', current_price = NULL, list_price = NULL, updated_at = now()
+         WHERE marketplace = $1 AND product_id = $2",
+        key.marketplace.code(),
+        key.id.as_str(),
+    )
+    .execute(&mut *transaction)
+    .await?;
     schedule_next_check(&mut transaction, key).await?;
     transaction.commit().await
 }

@@ -4,7 +4,7 @@ use chrono::{DateTime, NaiveDate, Utc};
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use sqlx::types::{Json, Text};
-use storefront::{Marketplace, ProductId, ProductKey};
+use storefront::{CustomersSay, Marketplace, ProductId, ProductKey};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -37,24 +37,6 @@ struct StarHistogram {
     four: u8,
     #[serde(rename = "5")]
     five: u8,
-}
-
-/// The store's own generated summary of the reviews.
-#[derive(Debug, Serialize, Deserialize, ToSchema)]
-struct CustomersSay {
-    #[schema(required)]
-    summary: Option<String>,
-    aspects: Vec<Aspect>,
-}
-
-#[derive(Debug, Serialize, Deserialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-struct Aspect {
-    name: String,
-    #[schema(required)]
-    positive_count: Option<u32>,
-    #[schema(required)]
-    negative_count: Option<u32>,
 }
 
 #[derive(Serialize, ToSchema)]

@@ -14,19 +14,28 @@ const IPV6_SUBSCRIBER_PREFIX_LENGTH: u8 = 64;
 #[derive(Clone, Copy)]
 pub enum Counter {
     Registrations(IpAddr),
-    Checks(DeviceId),
+    DeviceChecks(DeviceId),
+    AddressChecks(IpAddr),
 }
 
 impl Counter {
     fn to_subject(self) -> String {
         match self {
-            Self::Registrations(IpAddr::V4(address)) => format!("registrations/{address}"),
-            Self::Registrations(IpAddr::V6(address)) => {
-                let network = Ipv6Net::new_assert(address, IPV6_SUBSCRIBER_PREFIX_LENGTH).trunc();
-                format!("registrations/{network}")
+            Self::Registrations(address) => format!("registrations/{}", format_subscriber(address)),
+            Self::DeviceChecks(device_id) => format!("checks/{}", device_id.0),
+            Self::AddressChecks(address) => {
+                format!("address-checks/{}", format_subscriber(address))
             }
-            Self::Checks(device_id) => format!("checks/{}", device_id.0),
         }
+    }
+}
+
+fn format_subscriber(address: IpAddr) -> String {
+    match address {
+        IpAddr::V4(address) => address.to_string(),
+        IpAddr::V6(address) => Ipv6Net::new_assert(address, IPV6_SUBSCRIBER_PREFIX_LENGTH)
+            .trunc()
+            .to_string(),
     }
 }
 

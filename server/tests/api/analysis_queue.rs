@@ -39,12 +39,12 @@ async fn a_renewed_lease_keeps_the_claim(pool: PgPool) {
 async fn another_worker_finishes_an_abandoned_analysis(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
     app.store.serve_page(&TestPage::new(KETTLE, "50.00"));
-    let ticket = device.request_check(KETTLE).await.body;
+    let reference = device.request_check(KETTLE).await.body;
     abandon_attempt(&app).await;
 
     app.run_pending_analyses().await;
 
-    assert_eq!(device.get_analysis(&ticket).await["status"], "ready");
+    assert_eq!(device.get_analysis(&reference).await["status"], "ready");
 }
 
 #[sqlx::test]
@@ -52,7 +52,7 @@ async fn a_worker_that_lost_its_lease_cannot_write(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool.clone()).await;
     let page = TestPage::new(KETTLE, "50.00").with_reviews(build_reviews(0..3));
     app.store.serve_page(&page);
-    let ticket = device.request_check(KETTLE).await.body;
+    let reference = device.request_check(KETTLE).await.body;
     let stale_claim = abandon_attempt(&app).await;
     claim_analysis(&pool).await.unwrap().unwrap();
 
@@ -64,7 +64,7 @@ async fn a_worker_that_lost_its_lease_cannot_write(pool: PgPool) {
 
     assert!(!stale_claim.renew_lease(&pool).await.unwrap());
     assert_eq!(
-        device.get_analysis(&ticket).await["stage"],
+        device.get_analysis(&reference).await["stage"],
         "fetchingProduct"
     );
     assert_eq!(app.count_rows("review_pages").await, 0);
@@ -73,7 +73,7 @@ async fn a_worker_that_lost_its_lease_cannot_write(pool: PgPool) {
 #[sqlx::test]
 async fn an_analysis_fails_after_three_abandoned_attempts(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool.clone()).await;
-    let ticket = device.request_check(KETTLE).await.body;
+    let reference = device.request_check(KETTLE).await.body;
     for _ in 0..3 {
         assert_eq!(fail_abandoned_analyses(&pool).await.unwrap(), 0);
         abandon_attempt(&app).await;
@@ -82,19 +82,19 @@ async fn an_analysis_fails_after_three_abandoned_attempts(pool: PgPool) {
     assert!(claim_analysis(&pool).await.unwrap().is_none());
     fail_abandoned_analyses(&pool).await.unwrap();
 
-    assert_eq!(device.get_analysis(&ticket).await["error"], "internal");
+    assert_eq!(device.get_analysis(&reference).await["error"], "internal");
 }
 
 #[sqlx::test]
 async fn a_queued_analysis_fails_within_30_seconds(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool.clone()).await;
-    let ticket = device.request_check(KETTLE).await.body;
+    let reference = device.request_check(KETTLE).await.body;
     app.execute_sql("UPDATE analyses SET deadline_at = deadline_at - interval '28 seconds'")
         .await;
 
     fail_abandoned_analyses(&pool).await.unwrap();
 
-    let analysis = device.get_analysis(&ticket).await;
+    let analysis = device.get_analysis(&reference).await;
     assert_eq!(analysis["error"], "storefrontUnavailable");
 }
 

@@ -112,6 +112,17 @@ async fn limits_only_the_devices_own_new_checks(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn the_devices_of_one_address_share_a_check_limit(pool: PgPool) {
+    let app = TestApp::start_with_flags(pool, &["--max-address-checks-per-hour=1"]).await;
+    let (device, other_device) = (app.register_device().await, app.register_device().await);
+    device.request_check(KETTLE).await.expect_status(202);
+
+    let refused = other_device.request_check(LAMP).await;
+
+    refused.assert_problem(429, "rateLimited");
+}
+
+#[sqlx::test]
 async fn no_row_links_a_device_to_a_product_that_it_checked(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
     let page = TestPage::new(KETTLE, "50.00").with_reviews(build_reviews(0..3));
@@ -140,11 +151,11 @@ async fn resolves_a_short_link_and_counts_it_once(pool: PgPool) {
     let redirect = build_redirect(&format!("https://www.amazon.de/dp/{KETTLE}?ref=share"));
     app.store.serve_path("/a.co/d/abc123", [redirect]);
 
-    let ticket = request_short_link(&device).await.expect_status(202);
+    let reference = request_short_link(&device).await.expect_status(202);
     let repeated = request_short_link(&device).await;
 
-    assert_eq!(ticket["productId"], KETTLE);
-    assert_eq!(ticket["marketplace"], "DE");
+    assert_eq!(reference["productId"], KETTLE);
+    assert_eq!(reference["marketplace"], "DE");
     repeated.assert_problem(429, "rateLimited");
     assert_eq!(app.store.list_requests("/a.co/").await.len(), 1);
 }

@@ -97,8 +97,8 @@ async fn serve_logs_no_private_data_and_stops_on_sigterm(pool: PgPool) {
     device.post("/devices", body).await.expect_status(200);
     let mut socket = TestSocket::connect(&device).await;
     let body = json!({"url": format!("PRIVATE {}?tag=PRIVATE", build_url(KETTLE))});
-    let ticket = device.post("/analyses", body).await.expect_status(202);
-    wait_until(async || device.get_analysis(&ticket).await["status"] == "ready").await;
+    let reference = device.post("/analyses", body).await.expect_status(202);
+    wait_until(async || device.get_analysis(&reference).await["status"] == "ready").await;
     device.save_alert(KETTLE, "40").await.expect_status(200);
     app.observe_price(KETTLE, "39.99").await;
     socket.receive_notification().await;

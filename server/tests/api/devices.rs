@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use crate::support::*;
 
-async fn register_from(app: &TestApp, forwarded_for: &str) -> ApiResponse {
+async fn register_device_from_address(app: &TestApp, forwarded_for: &str) -> ApiResponse {
     let request = app
         .create_unregistered_client()
         .build_anonymous_request(Method::POST, "/devices")
@@ -93,9 +93,11 @@ async fn a_request_records_the_date_that_the_device_was_seen(pool: PgPool) {
 #[sqlx::test]
 async fn limits_registrations_whatever_an_untrusted_client_forwards(pool: PgPool) {
     let app = TestApp::start_with_flags(pool, &["--max-registrations-per-hour=1"]).await;
-    register_from(&app, "192.0.2.1").await.expect_status(200);
+    register_device_from_address(&app, "192.0.2.1")
+        .await
+        .expect_status(200);
 
-    let response = register_from(&app, "192.0.2.2").await;
+    let response = register_device_from_address(&app, "192.0.2.2").await;
 
     response.assert_problem(429, "rateLimited");
     assert!((1..=3600).contains(&response.get_retry_after()));
@@ -110,10 +112,26 @@ async fn limits_registrations_per_forwarded_address_behind_a_trusted_proxy(pool:
     ];
     let app = TestApp::start_with_flags(pool, &flags).await;
 
-    assert_eq!(register_from(&app, "192.0.2.1").await.status, 200);
-    assert_eq!(register_from(&app, "192.0.2.1").await.status, 429);
-    assert_eq!(register_from(&app, "2001:db8::1").await.status, 200);
-    assert_eq!(register_from(&app, "2001:db8::2").await.status, 429);
+    assert_eq!(
+        register_device_from_address(&app, "192.0.2.1").await.status,
+        200
+    );
+    assert_eq!(
+        register_device_from_address(&app, "192.0.2.1").await.status,
+        429
+    );
+    assert_eq!(
+        register_device_from_address(&app, "2001:db8::1")
+            .await
+            .status,
+        200
+    );
+    assert_eq!(
+        register_device_from_address(&app, "2001:db8::2")
+            .await
+            .status,
+        429
+    );
 }
 
 #[sqlx::test]
@@ -124,7 +142,10 @@ async fn the_registration_limit_resets_in_the_next_hour(pool: PgPool) {
     app.execute_sql("UPDATE rate_limit_counters SET window_end = window_end - interval '1 hour'")
         .await;
 
-    assert_eq!(register_from(&app, "192.0.2.1").await.status, 200);
+    assert_eq!(
+        register_device_from_address(&app, "192.0.2.1").await.status,
+        200
+    );
 }
 
 #[sqlx::test]
@@ -150,7 +171,7 @@ async fn deleting_a_device_removes_its_data_and_keeps_the_prices(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_client_address_is_forgotten_after_its_hour(pool: PgPool) {
+async fn a_client_address_is_deleted_after_its_hour(pool: PgPool) {
     let (app, _) = TestApp::start_with_device(pool.clone()).await;
 
     delete_expired_counters(&pool).await.unwrap();
@@ -160,4 +181,12 @@ async fn a_client_address_is_forgotten_after_its_hour(pool: PgPool) {
     delete_expired_counters(&pool).await.unwrap();
 
     assert_eq!(app.count_rows("rate_limit_counters").await, 0);
+}
+
+#[sqlx::test]
+async fn the_registration_time_is_too_coarse_to_match_a_check(pool: PgPool) {
+    let (app, _) = TestApp::start_with_device(pool).await;
+
+    let source = "devices WHERE created_at = date_trunc('hour', created_at)";
+    assert_eq!(app.count_rows(source).await, 1);
 }

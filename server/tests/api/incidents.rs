@@ -167,13 +167,13 @@ async fn a_problem_that_returns_within_30_minutes_continues_its_incident(pool: P
 #[sqlx::test]
 async fn both_mails_arrive_once_after_smtp_was_down_for_a_whole_incident(pool: PgPool) {
     let monitor = Monitor::start(pool.clone()).await;
-    monitor.smtp.set_down(true);
+    monitor.smtp.set_unavailable(true);
     monitor.advance_time("6 hours").await;
     assert!(report_incident(&pool, &monitor.mailer).await.is_err());
     monitor.fetch_product_page().await;
     monitor.advance_time("30 minutes").await;
 
-    monitor.smtp.set_down(false);
+    monitor.smtp.set_unavailable(false);
 
     wait_until(async || monitor.run_tick().await.len() >= 2).await;
     let expected = [INCIDENT_SUBJECT, RECOVERY_SUBJECT];
@@ -185,7 +185,7 @@ async fn two_processes_send_one_incident_mail_and_one_recovery_mail(pool: PgPool
     let monitor = Monitor::start(pool).await;
     let (app, smtp) = (&monitor.app, &monitor.smtp);
     monitor.advance_time("6 hours").await;
-    smtp.set_down(true);
+    smtp.set_unavailable(true);
     let settings = [
         ("SMTP_URL", smtp.url.as_str()),
         ("MAIL_FROM", "Fairstar <server@fairstar.example>"),
@@ -195,7 +195,7 @@ async fn two_processes_send_one_incident_mail_and_one_recovery_mail(pool: PgPool
     let has_failed = |instance: &ServerProcess| instance.read_log().contains("cannot send mail");
     wait_until(async || instances.iter().any(has_failed)).await;
 
-    smtp.set_down(false);
+    smtp.set_unavailable(false);
     app.wait_for_row_count("open_incident WHERE is_reported", 1)
         .await;
     monitor.fetch_product_page().await;

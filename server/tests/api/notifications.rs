@@ -74,7 +74,7 @@ async fn a_used_or_foreign_currency_offer_triggers_nothing(pool: PgPool) {
         let mut page = TestPage::new(KETTLE, "");
         (page.price, page.is_used) = (Some(price.into()), is_used);
         app.store.serve_page(&page);
-        assert_eq!(app.check_watched_products().await.checked, 1);
+        assert_eq!(app.check_watched_products().await.checked_count, 1);
     }
 
     assert_eq!(device.list_alerts().await[0]["status"], "watching");
@@ -130,7 +130,7 @@ async fn a_failed_outbox_write_leaves_the_alert_and_the_price_unchanged(pool: Pg
     app.execute_sql("ALTER TABLE notifications ADD CHECK (false)")
         .await;
 
-    assert_eq!(app.observe_price(KETTLE, "39.99").await.failed, 1);
+    assert_eq!(app.observe_price(KETTLE, "39.99").await.failed_count, 1);
 
     assert_eq!(device.list_alerts().await, alerts_before);
 }

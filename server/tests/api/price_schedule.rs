@@ -3,6 +3,7 @@ use fairstar::jobs::run_jobs;
 use fairstar::services::price_schedule::claim_due_product;
 use sqlx::PgPool;
 use storefront::Marketplace;
+use wiremock::ResponseTemplate;
 
 use crate::support::*;
 
@@ -19,8 +20,11 @@ async fn advance_time(app: &TestApp, interval: &str) {
 /// Returns the number of checks that were attempted.
 async fn run_checks_after(app: &TestApp, interval: &str) -> usize {
     advance_time(app, interval).await;
-    let CheckCounts { checked, failed } = app.check_due_products().await;
-    checked + failed
+    let CheckCounts {
+        checked_count,
+        failed_count,
+    } = app.check_due_products().await;
+    checked_count + failed_count
 }
 
 #[sqlx::test]
@@ -126,7 +130,7 @@ async fn a_blocked_check_changes_nothing_and_is_retried_soon(pool: PgPool) {
     app.store
         .serve_product(KETTLE, [build_html_response(ROBOT_CHECK_HTML)]);
 
-    assert_eq!(app.check_due_products().await.failed, 1);
+    assert_eq!(app.check_due_products().await.failed_count, 1);
 
     assert_eq!(device.list_alerts().await, alerts_before);
     assert_eq!(run_checks_after(&app, "2 minutes").await, 1);
@@ -159,6 +163,32 @@ async fn a_scheduled_check_ignores_another_products_page(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn a_delisted_product_loses_its_current_price(pool: PgPool) {
+    let (app, device) = TestApp::start_with_device(pool).await;
+    app.watch_product(&device, KETTLE).await;
+    app.store
+        .serve_product(KETTLE, [ResponseTemplate::new(404)]);
+
+    run_checks_after(&app, "5 hours").await;
+
+    let product = &device.list_alerts().await[0]["product"];
+    assert_eq!(product["offerStatus"], "unavailable");
+    assert!(product["currentPrice"].is_null());
+}
+
+#[sqlx::test]
+async fn a_redirect_to_the_home_page_is_not_retried_early(pool: PgPool) {
+    let (app, device) = TestApp::start_with_device(pool).await;
+    app.watch_product(&device, KETTLE).await;
+    let redirect = ResponseTemplate::new(302).insert_header("Location", "/");
+    app.store.serve_product(KETTLE, [redirect]);
+
+    run_checks_after(&app, "5 hours").await;
+
+    assert_eq!(run_checks_after(&app, "4 hours").await, 0);
+}
+
+#[sqlx::test]
 async fn simultaneous_runs_check_each_product_once(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
     for index in 0..10 {
@@ -169,7 +199,7 @@ async fn simultaneous_runs_check_each_product_once(pool: PgPool) {
 
     let (first, second) = tokio::join!(app.check_due_products(), app.check_due_products());
 
-    assert_eq!(first.checked + second.checked, 10);
+    assert_eq!(first.checked_count + second.checked_count, 10);
     assert_eq!(app.store.count_page_requests().await, 20);
 }
 

@@ -8,12 +8,12 @@ use crate::support::*;
 async fn a_pending_analysis_has_a_stage_and_no_score(pool: PgPool) {
     let (_app, device) = TestApp::start_with_device(pool).await;
 
-    let ticket = device.request_check(KETTLE).await.expect_status(202);
-    let analysis = device.get_analysis(&ticket).await;
+    let reference = device.request_check(KETTLE).await.expect_status(202);
+    let analysis = device.get_analysis(&reference).await;
 
     let id = &analysis["id"];
     let expected = json!({"id": id, "status": "pending", "productId": KETTLE, "marketplace": "US"});
-    assert_eq!(ticket, expected);
+    assert_eq!(reference, expected);
     assert_eq!(analysis["stage"], "fetchingProduct");
     for field in ["score", "verdict", "evidence", "product", "priceSummary"] {
         assert_eq!(analysis.get(field), Some(&Value::Null), "{field}");

@@ -8,7 +8,7 @@ use crate::support::*;
 const COPIED_TEXT: &str = "This amazing kettle changed my mornings and I recommend it to everyone.";
 
 /// Imports the reviews and returns a new analysis of the kettle.
-async fn analyse_reviews(app: &TestApp, device: &ApiClient, reviews: &[TestReview]) -> Value {
+async fn analyze_test_reviews(app: &TestApp, device: &ApiClient, reviews: &[TestReview]) -> Value {
     app.import_test_reviews(KETTLE, reviews).await;
     app.check_page(device, &TestPage::new(KETTLE, "50.00"))
         .await
@@ -32,7 +32,7 @@ async fn hides_flagged_reviews_by_default(pool: PgPool) {
     for review in &mut reviews[..12] {
         review.text = COPIED_TEXT.into();
     }
-    let analysis = analyse_reviews(&app, &device, &reviews).await;
+    let analysis = analyze_test_reviews(&app, &device, &reviews).await;
 
     let hidden = get_reviews(&device, "").await;
     let shown = get_reviews(&device, "hideFlagged=false").await;
@@ -53,7 +53,7 @@ async fn sorts_by_votes_date_or_stars(pool: PgPool) {
     for (review, values) in reviews.iter_mut().zip([(4, 1), (5, 9), (2, 3)]) {
         (review.stars, review.helpful_votes) = values;
     }
-    analyse_reviews(&app, &device, &reviews).await;
+    analyze_test_reviews(&app, &device, &reviews).await;
 
     for (query, expected_stars) in [
         ("", [5, 2, 4]),
@@ -69,9 +69,9 @@ async fn sorts_by_votes_date_or_stars(pool: PgPool) {
 #[sqlx::test]
 async fn paging_returns_each_review_once_despite_a_newer_analysis(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
-    let analysis = analyse_reviews(&app, &device, &build_reviews(10..110)).await;
+    let analysis = analyze_test_reviews(&app, &device, &build_reviews(10..110)).await;
     let first_page = get_reviews(&device, "").await;
-    analyse_reviews(&app, &device, &build_reviews(0..10)).await;
+    analyze_test_reviews(&app, &device, &build_reviews(0..10)).await;
 
     let last_page = get_next_page(&device, &first_page).await;
 
@@ -114,7 +114,7 @@ async fn a_topic_lists_the_reviews_behind_its_red_flag(pool: PgPool) {
             _ => format!("{COPIED_TEXT} Then it stopped working."),
         };
     }
-    let analysis = analyse_reviews(&app, &device, &reviews).await;
+    let analysis = analyze_test_reviews(&app, &device, &reviews).await;
 
     let page = get_reviews(&device, "topic=stoppedWorking&hideFlagged=false").await;
 
@@ -133,7 +133,7 @@ async fn a_topic_lists_the_reviews_behind_its_red_flag(pool: PgPool) {
 #[sqlx::test]
 async fn a_list_without_matches_is_empty(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
-    let analysis = analyse_reviews(&app, &device, &build_reviews(0..3)).await;
+    let analysis = analyze_test_reviews(&app, &device, &build_reviews(0..3)).await;
 
     let page = get_reviews(&device, "topic=safety").await;
 
@@ -145,7 +145,7 @@ async fn a_list_without_matches_is_empty(pool: PgPool) {
 #[sqlx::test]
 async fn rejects_a_cursor_past_the_last_page(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
-    let analysis = analyse_reviews(&app, &device, &build_reviews(0..3)).await;
+    let analysis = analyze_test_reviews(&app, &device, &build_reviews(0..3)).await;
 
     let id = analysis["id"].as_str().unwrap();
     let response = device

@@ -103,6 +103,35 @@ async fn an_edited_review_replaces_its_earlier_version(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn a_page_review_replaces_its_imported_earlier_version(pool: PgPool) {
+    let (app, device) = TestApp::start_with_device(pool).await;
+    let original = build_copy(Some("ANNA"));
+    app.import_reviews(&[original.to_imported(KETTLE)]).await;
+    let edited = TestReview {
+        text: "I changed my mind.".into(),
+        ..original
+    };
+
+    app.check_page(&device, &build_page(vec![edited])).await;
+
+    let page = device.get_product_resource(KETTLE, "reviews").await;
+    assert_eq!(pluck(&page["reviews"], "text"), ["I changed my mind."]);
+}
+
+#[sqlx::test]
+async fn equal_page_reviews_without_reviewers_count_separately(pool: PgPool) {
+    let (app, device) = TestApp::start_with_device(pool).await;
+    let reviews = ["R1", "R2"].map(|id| TestReview {
+        id: id.into(),
+        ..build_copy(None)
+    });
+
+    let analysis = app.check_page(&device, &build_page(reviews.into())).await;
+
+    assert_eq!(analysis["reviewsAnalysed"], 2);
+}
+
+#[sqlx::test]
 async fn review_text_stays_text(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
     let mut review = build_copy(None);

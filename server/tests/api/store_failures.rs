@@ -57,7 +57,7 @@ async fn a_retry_recovers_from_a_server_error(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn gives_up_after_three_attempts(pool: PgPool) {
+async fn fails_after_three_attempts(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
     app.store
         .serve_product(KETTLE, [ResponseTemplate::new(500)]);
@@ -74,14 +74,14 @@ async fn a_slow_store_fails_the_check_by_its_deadline(pool: PgPool) {
     let page = build_html_response(&TestPage::new(KETTLE, "50.00").to_html());
     app.store
         .serve_product(KETTLE, [page.set_delay(Duration::from_secs(5))]);
-    let ticket = device.request_check(KETTLE).await.body;
+    let reference = device.request_check(KETTLE).await.body;
     // The last 6 seconds are reserved for scoring.
     app.execute_sql("UPDATE analyses SET deadline_at = now() + interval '6.3 seconds'")
         .await;
 
     app.run_pending_analyses().await;
 
-    let analysis = device.get_analysis(&ticket).await;
+    let analysis = device.get_analysis(&reference).await;
     assert_eq!(analysis["error"], "storefrontUnavailable");
 }
 

@@ -3,13 +3,19 @@
 use crate::burst::{BurstFinding, find_bursts};
 use crate::flags::Findings;
 use crate::input::AnalysisInput;
-use crate::models::{is_review_positive, predict_ai_probability};
+use crate::models::{is_review_positive, load_weights, predict_ai_probability};
 use crate::output::{AnalysisResult, FlagCounts, ReviewAssessment, ReviewTopic};
 use crate::reviewer_set::find_reviewer_matches;
 use crate::sample::{SampleReview, build_sample};
 use crate::similar_text::find_text_matches;
 use crate::summary::{AssessedReview, summarize_reviews};
-use crate::topics::{TopicMention, aggregate_red_flags, find_topic_mentions};
+use crate::topics::{TopicMention, aggregate_red_flags, find_topic_mentions, load_rules};
+
+/// Decodes the embedded weights and rules, which the first analysis otherwise does.
+pub fn load_detectors() {
+    load_weights();
+    load_rules();
+}
 
 /// Flags suspect reviews and scores the product.
 pub fn analyze_reviews(input: &AnalysisInput) -> AnalysisResult {

@@ -19,7 +19,7 @@ mod topics;
 mod trend;
 mod volume;
 
-pub use analyze::analyze_reviews;
+pub use analyze::{analyze_reviews, load_detectors};
 pub use flags::AI_TEXT_THRESHOLD;
 pub use input::{AnalysisInput, OtherReview, Review, ReviewerHistory};
 pub use output::{

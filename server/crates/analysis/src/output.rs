@@ -4,10 +4,8 @@ use utoipa::ToSchema;
 
 use crate::topics::{RedFlag, TextRange, Topic};
 
-#[derive(Clone, Debug, PartialEq, Serialize, Deserialize)]
-#[serde(rename_all = "camelCase")]
+#[derive(Clone, Debug, PartialEq)]
 pub struct AnalysisResult {
-    #[serde(flatten)]
     pub summary: AnalysisSummary,
     /// At most 5, high severity first.
     pub red_flags: Vec<RedFlag>,
@@ -41,8 +39,7 @@ pub struct AnalysisSummary {
     pub evidence: Evidence,
 }
 
-#[derive(Clone, Debug, PartialEq, Serialize, Deserialize)]
-#[serde(rename_all = "camelCase")]
+#[derive(Clone, Debug, PartialEq)]
 pub struct ReviewAssessment {
     pub flags: Vec<Flag>,
     /// One sentence per flag, written for shoppers.
@@ -56,8 +53,7 @@ pub struct ReviewAssessment {
     pub is_duplicate: bool,
 }
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize)]
-#[serde(rename_all = "camelCase")]
+#[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub struct ReviewTopic {
     pub topic: Topic,
     /// The match in the review's text; null if only the title reports the topic.

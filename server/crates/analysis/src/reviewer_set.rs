@@ -124,19 +124,22 @@ fn list_product_pairs(
 
 /// Returns the members' review indexes. `pairs` name the same two products and are sorted by date.
 fn find_set_members(pairs: &[ProductPair]) -> Vec<usize> {
-    let is_simultaneous = |window: &&[ProductPair]| {
-        (0..2).all(|side| {
-            let dates = window.iter().map(|pair| pair.dates[side]);
-            let bounds = dates.clone().min().zip(dates.max());
-            bounds.is_some_and(|(first, last)| (last - first).num_days() <= MAX_SPREAD_DAYS)
-        })
-    };
-    let mut members: Vec<_> = pairs
-        .windows(MIN_SET_SIZE)
-        .filter(is_simultaneous)
-        .flatten()
-        .map(|pair| pair.review_index)
-        .collect();
+    let is_within_spread =
+        |first: NaiveDate, last: NaiveDate| (last - first).num_days() <= MAX_SPREAD_DAYS;
+    let mut members = Vec::new();
+    let mut remaining = pairs;
+    while remaining.len() >= MIN_SET_SIZE {
+        let start_date = remaining[0].dates[0];
+        let end = remaining.partition_point(|pair| is_within_spread(start_date, pair.dates[0]));
+        let mut candidates = Vec::from_iter(&remaining[..end]);
+        candidates.sort_unstable_by_key(|pair| pair.dates[1]);
+        for window in candidates.windows(MIN_SET_SIZE) {
+            if is_within_spread(window[0].dates[1], window[MIN_SET_SIZE - 1].dates[1]) {
+                members.extend(window.iter().map(|pair| pair.review_index));
+            }
+        }
+        remaining = &remaining[remaining.partition_point(|pair| pair.dates[0] == start_date)..];
+    }
     members.sort_unstable();
     members.dedup();
     members

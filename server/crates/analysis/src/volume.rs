@@ -72,7 +72,7 @@ fn get_period_start(period: VolumePeriod, date: NaiveDate) -> NaiveDate {
 mod tests {
     use super::*;
 
-    fn compute_for(dates: &[&str]) -> Volume {
+    fn compute_volume_for_dates(dates: &[&str]) -> Volume {
         let reviews: Vec<_> = dates
             .iter()
             .map(|date| (date.parse().unwrap(), false))
@@ -89,7 +89,7 @@ mod tests {
             ("2023-02-01", VolumePeriod::Quarter, 13, "2020-01-01"),
             ("2029-01-01", VolumePeriod::Year, 10, "2020-01-01"),
         ] {
-            let volume = compute_for(&["2020-02-15", last_date]);
+            let volume = compute_volume_for_dates(&["2020-02-15", last_date]);
             assert_eq!(
                 (volume.period, volume.buckets.len()),
                 (period, bucket_count)
@@ -100,7 +100,7 @@ mod tests {
 
     #[test]
     fn periods_without_reviews_have_empty_buckets() {
-        let volume = compute_for(&["2026-05-01", "2026-05-03", "2026-05-03"]);
+        let volume = compute_volume_for_dates(&["2026-05-01", "2026-05-03", "2026-05-03"]);
         let counts: Vec<_> = volume
             .buckets
             .iter()
@@ -111,7 +111,7 @@ mod tests {
 
     #[test]
     fn first_bucket_takes_reviews_older_than_36_years() {
-        let volume = compute_for(&["1970-01-01", "2026-05-03"]);
+        let volume = compute_volume_for_dates(&["1970-01-01", "2026-05-03"]);
         assert_eq!(
             (volume.buckets.len(), volume.buckets[0].review_count),
             (36, 1)

@@ -13,11 +13,11 @@ mod page;
 mod product_key;
 mod reviewer;
 
-pub use client::{Client, ClientConfig, FetchError, MAX_IMAGE_BYTES, USER_AGENT};
+pub use client::{Client, ClientConfig, FetchError, MAX_IMAGE_BYTES};
 pub use image::{Image, ImageFormat};
 pub use link::{Link, MAX_LINK_TEXT_LENGTH, ShortLink, UnsupportedLink, parse_link};
 pub use marketplace::{Marketplace, UnknownMarketplace};
-pub use money::{MAX_PRICE, get_minor_unit_digits, round_to_minor_unit};
+pub use money::{CURRENCY_SYMBOLS, MAX_PRICE, get_minor_unit_digits, round_to_minor_unit};
 pub use page::{
     Aspect, BlockReason, CustomersSay, MAX_PAGE_BYTES, Offer, OfferCondition, Page, Product,
     ProductPage, Review, StarHistogram, UnreadableReason, parse_page,

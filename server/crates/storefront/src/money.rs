@@ -3,6 +3,41 @@ use rust_decimal::{Decimal, RoundingStrategy};
 /// The largest accepted price in any currency: 9,999,999,999. It fits `NUMERIC(12, 2)`.
 pub const MAX_PRICE: Decimal = Decimal::from_parts(1_410_065_407, 2, 0, false, 0);
 
+/// Each ISO 4217 code with its other spellings. A symbol that several currencies share belongs by
+/// default to the first.
+pub const CURRENCY_SYMBOLS: [(&str, &[&str]); 30] = [
+    ("USD", &["$", "US$", "$US", "$ US"]),
+    ("CAD", &["$", "CA$", "C$", "CDN$", "$CA", "$ CA"]),
+    ("MXN", &["$", "MX$"]),
+    ("AUD", &["$", "A$", "AU$"]),
+    ("SGD", &["$", "S$"]),
+    ("NZD", &["$", "NZ$"]),
+    ("HKD", &["$", "HK$"]),
+    ("TWD", &["$"]),
+    ("ARS", &["$"]),
+    ("CLP", &["$"]),
+    ("COP", &["$"]),
+    ("BRL", &["R$"]),
+    ("EUR", &["€", "Euro", "Euros"]),
+    ("GBP", &["£"]),
+    ("JPY", &["¥", "￥", "円", "Yen"]),
+    ("CNY", &["¥", "￥"]),
+    ("INR", &["₹", "Rs", "Rs."]),
+    ("SEK", &["kr", "kr."]),
+    ("DKK", &["kr", "kr."]),
+    ("NOK", &["kr", "kr."]),
+    ("ISK", &["kr", "kr."]),
+    ("PLN", &["zł"]),
+    ("TRY", &["TL", "₺"]),
+    ("ZAR", &["R"]),
+    ("VND", &["₫"]),
+    ("KRW", &["₩"]),
+    ("ILS", &["₪"]),
+    ("AED", &["درهم", "د.إ", "د.إ."]),
+    ("SAR", &["ريال", "ر.س", "ر.س."]),
+    ("EGP", &["جنيه", "ج.م", "ج.م.", "E£"]),
+];
+
 /// Returns the number of decimal digits of the minor unit of `currency`, an ISO 4217 code.
 pub fn get_minor_unit_digits(currency: &str) -> u32 {
     match currency {

@@ -11,4 +11,4 @@ pub use queue::{
     read_queue_status,
 };
 pub use reports::{Analysis, read_analysis, read_latest_analysis};
-pub use requests::{AnalysisRequest, AnalysisTicket, request_analysis};
+pub use requests::{AnalysisReference, AnalysisRequest, request_analysis};

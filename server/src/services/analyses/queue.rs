@@ -79,7 +79,7 @@ pub async fn claim_analysis(pool: &PgPool) -> sqlx::Result<Option<Claim>> {
 }
 
 /// Fails the analyses that are past their deadline or whose last attempt was abandoned, and returns
-/// their count. One that was still waiting for its page blames the store.
+/// their count. One that was still waiting for its page fails with `storefrontUnavailable`.
 pub async fn fail_abandoned_analyses(pool: &PgPool) -> sqlx::Result<u64> {
     let result = sqlx::query!(
         "UPDATE analyses SET

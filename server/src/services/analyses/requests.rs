@@ -13,12 +13,11 @@ use uuid::Uuid;
 use super::model::AnalysisStatus;
 use super::queue::enqueue_analysis;
 use crate::database::AdvisoryLock;
-use crate::services::devices::DeviceId;
 use crate::services::error::{ApiError, ApiResult};
 use crate::services::rate_limits::{Counter, count_request};
 use crate::services::storefront_access::{Storefront, StorefrontError};
 
-/// From the request to a ready or failed analysis. The app gives up after 30 s.
+/// From the request to a ready or failed analysis. The app times out after 30 s.
 const CHECK_TIMEOUT: Duration = Duration::from_secs(27);
 const SHORT_LINK_TIMEOUT: Duration = Duration::from_secs(8);
 const CACHE_HOURS: i32 = 24;
@@ -35,7 +34,7 @@ pub struct AnalysisRequest {
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct AnalysisTicket {
+pub struct AnalysisReference {
     id: Uuid,
     pub status: AnalysisStatus,
     #[schema(value_type = String)]
@@ -43,7 +42,7 @@ pub struct AnalysisTicket {
     marketplace: Marketplace,
 }
 
-impl AnalysisTicket {
+impl AnalysisReference {
     fn for_pending(id: Uuid, key: &ProductKey) -> Self {
         Self {
             id,
@@ -54,25 +53,25 @@ impl AnalysisTicket {
     }
 }
 
-/// A call that causes a store request counts once towards the device's `hourly_limit`.
+/// A call that causes a store request counts once towards each of `hourly_limits`.
 pub async fn request_analysis(
     pool: &PgPool,
     storefront: &Storefront,
-    device_id: DeviceId,
     request: &AnalysisRequest,
-    hourly_limit: i32,
-) -> ApiResult<AnalysisTicket> {
+    hourly_limits: &[(Counter, i32)],
+) -> ApiResult<AnalysisReference> {
     let started_at = Instant::now();
-    let counter = Counter::Checks(device_id);
     let (key, is_counted) = match parse_link(&request.url).map_err(|_| ApiError::UnsupportedLink)? {
         Link::Product(key) => (key, false),
         Link::Short(link) => {
-            count_request(pool, counter, hourly_limit).await?;
+            for &(counter, limit) in hourly_limits {
+                count_request(pool, counter, limit).await?;
+            }
             (resolve_short_link(storefront, &link).await?, true)
         }
     };
-    if let Some(ticket) = find_reusable_analysis(pool, &key, request.refresh).await? {
-        return Ok(ticket);
+    if let Some(reference) = find_reusable_analysis(pool, &key, request.refresh).await? {
+        return Ok(reference);
     }
 
     // Of simultaneous requests, the first creates the analysis and the others then find it.
@@ -84,16 +83,20 @@ pub async fn request_analysis(
     )
     .execute(&mut *transaction)
     .await?;
-    if let Some(ticket) = find_reusable_analysis(&mut *transaction, &key, request.refresh).await? {
-        return Ok(ticket);
+    if let Some(reference) =
+        find_reusable_analysis(&mut *transaction, &key, request.refresh).await?
+    {
+        return Ok(reference);
     }
     if !is_counted {
-        count_request(&mut *transaction, counter, hourly_limit).await?;
+        for &(counter, limit) in hourly_limits {
+            count_request(&mut *transaction, counter, limit).await?;
+        }
     }
     let timeout = CHECK_TIMEOUT.saturating_sub(started_at.elapsed());
     let id = enqueue_analysis(&mut transaction, &key, timeout).await?;
     transaction.commit().await?;
-    Ok(AnalysisTicket::for_pending(id, &key))
+    Ok(AnalysisReference::for_pending(id, &key))
 }
 
 async fn resolve_short_link(storefront: &Storefront, link: &ShortLink) -> ApiResult<ProductKey> {
@@ -119,7 +122,7 @@ async fn find_reusable_analysis(
     executor: impl PgExecutor<'_>,
     key: &ProductKey,
     is_refresh: bool,
-) -> ApiResult<Option<AnalysisTicket>> {
+) -> ApiResult<Option<AnalysisReference>> {
     // One statement, so that an analysis that completes meanwhile is seen as pending or as ready.
     let row = sqlx::query!(
         r#"SELECT pending.id AS "pending_id?", cached.id AS "cached_id?",
@@ -143,7 +146,7 @@ async fn find_reusable_analysis(
     .await?;
 
     if !is_refresh && let Some((id, served_id)) = row.cached_id.zip(row.served_id) {
-        return Ok(Some(AnalysisTicket {
+        return Ok(Some(AnalysisReference {
             id,
             status: AnalysisStatus::Ready,
             product_id: served_id.0,
@@ -151,7 +154,7 @@ async fn find_reusable_analysis(
         }));
     }
     if let Some(id) = row.pending_id {
-        return Ok(Some(AnalysisTicket::for_pending(id, key)));
+        return Ok(Some(AnalysisReference::for_pending(id, key)));
     }
     match row.cooldown_seconds {
         Some(retry_after_seconds) if is_refresh && retry_after_seconds > 0 => {

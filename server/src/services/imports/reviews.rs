@@ -6,7 +6,7 @@ use tokio::sync::mpsc;
 
 use crate::services::reviews::{NewReview, store_reviews};
 
-/// A batch is one transaction, during which checks of its products wait.
+/// A batch is one transaction, during which other writers of reviews wait.
 const MAX_BATCH_ROW_COUNT: usize = 2000;
 /// Bounds memory when the reviews are long.
 const MAX_BATCH_TEXT_BYTES: usize = 4 * 1024 * 1024;

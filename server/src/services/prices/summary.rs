@@ -121,7 +121,7 @@ fn compute_recent_average(history: &PriceHistory) -> Option<Decimal> {
 
 fn label_deal(price: Decimal, low: Decimal, average: Option<Money>) -> DealLabel {
     match average {
-        _ if price <= take_percent(low, GREAT_DEAL_PERCENT) => DealLabel::GreatDeal,
+        _ if price <= compute_percentage(low, GREAT_DEAL_PERCENT) => DealLabel::GreatDeal,
         Some(average) if price <= average.amount() => DealLabel::FairPrice,
         Some(_) => DealLabel::AboveAverage,
         None => DealLabel::NotEnoughData,
@@ -134,7 +134,7 @@ fn check_discount(price: Decimal, list_price: Money, high: Option<Decimal>) -> D
         .round_dp_with_strategy(0, RoundingStrategy::MidpointAwayFromZero);
     let status = match high {
         None => DiscountStatus::Unverified,
-        Some(high) if high >= take_percent(list_amount, REAL_LIST_PRICE_PERCENT) => {
+        Some(high) if high >= compute_percentage(list_amount, REAL_LIST_PRICE_PERCENT) => {
             DiscountStatus::Confirmed
         }
         Some(_) => DiscountStatus::Inflated,
@@ -146,7 +146,7 @@ fn check_discount(price: Decimal, list_price: Money, high: Option<Decimal>) -> D
     }
 }
 
-fn take_percent(amount: Decimal, percent: u32) -> Decimal {
+fn compute_percentage(amount: Decimal, percent: u32) -> Decimal {
     amount * Decimal::new(percent.into(), 2)
 }
 

@@ -7,8 +7,8 @@ use chrono::NaiveDate;
 use sqlx::PgPool;
 use storefront::ProductKey;
 
-/// Bounds the time and memory of one analysis. The newest reviews are kept.
-const MAX_ANALYSED_REVIEWS: i64 = 100_000;
+/// Keeps scoring within the time that the worker reserves for it. The newest reviews are kept.
+const MAX_ANALYSED_REVIEWS: i64 = 50_000;
 /// The earliest reviews are kept, because the reviewer set test concerns new reviewers.
 const MAX_HISTORY_LENGTH: i64 = 100;
 
@@ -21,14 +21,24 @@ pub struct AnalysedReview {
 }
 
 /// Returns the analysis input and, in the same order, the rows that it came from.
+///
+/// A page's review without a reviewer gets its review ID as one, which keeps it distinct from an
+/// equal review. An imported review is omitted if a page showed one by the same reviewer: that is
+/// its later version.
 pub async fn load_reviews(
     pool: &PgPool,
     key: &ProductKey,
 ) -> sqlx::Result<(Vec<Review>, Vec<AnalysedReview>)> {
     let pairs = sqlx::query!(
-        "SELECT id, reviewer_id, stars, date, title, text, helpful_votes FROM reviews
+        "SELECT id, coalesce(reviewer_id, 'review/' || storefront_id) AS reviewer_id, stars, date,
+             title, text, helpful_votes
+         FROM reviews
          WHERE marketplace = $1 AND product_id = $2 AND NOT is_superseded
-         ORDER BY date DESC LIMIT $3",
+             AND (storefront_id IS NOT NULL OR reviewer_id IS NULL OR reviewer_id NOT IN (
+                 SELECT reviewer_id FROM reviews
+                 WHERE marketplace = $1 AND product_id = $2
+                     AND storefront_id IS NOT NULL AND reviewer_id IS NOT NULL))
+         ORDER BY date DESC, id LIMIT $3",
         key.marketplace.code(),
         key.id.as_str(),
         MAX_ANALYSED_REVIEWS,

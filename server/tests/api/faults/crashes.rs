@@ -55,7 +55,7 @@ async fn an_instance_killed_while_writing_a_report_leaves_no_partial_data(pool: 
     let (app, device) = TestApp::start_with_device(pool.clone()).await;
     let page = TestPage::new(KETTLE, "50.00").with_reviews(build_reviews(0..12));
     app.store.serve_page(&page);
-    let ticket = device.request_check(KETTLE).await.expect_status(202);
+    let reference = device.request_check(KETTLE).await.expect_status(202);
     extend_deadlines(&app).await;
     let lock = hold_locks(&pool, "LOCK TABLE review_pages IN SHARE MODE").await;
     let mut first = app.start_instance(&[]).await;
@@ -64,10 +64,10 @@ async fn an_instance_killed_while_writing_a_report_leaves_no_partial_data(pool: 
     let device = second.connect_device(&device);
 
     first.stop("KILL").await;
-    assert_eq!(device.get_analysis(&ticket).await["status"], "pending");
+    assert_eq!(device.get_analysis(&reference).await["status"], "pending");
     lock.rollback().await.unwrap();
 
-    wait_until(async || device.get_analysis(&ticket).await["status"] == "ready").await;
+    wait_until(async || device.get_analysis(&reference).await["status"] == "ready").await;
     let reviews = device.get_product_resource(KETTLE, "reviews").await;
     assert_eq!(reviews["totalCount"], 12);
     assert_eq!(app.count_rows("reviews").await, 12);

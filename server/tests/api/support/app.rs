@@ -136,9 +136,9 @@ impl TestApp {
     /// Requests a new analysis of whatever the store serves, runs it and returns it.
     pub async fn check_product(&self, device: &ApiClient, product_id: &str) -> Value {
         self.age_analyses("25 hours").await;
-        let ticket = device.request_check(product_id).await.expect_status(202);
+        let reference = device.request_check(product_id).await.expect_status(202);
         self.run_pending_analyses().await;
-        device.get_analysis(&ticket).await
+        device.get_analysis(&reference).await
     }
 
     pub async fn check_page(&self, device: &ApiClient, page: &TestPage) -> Value {

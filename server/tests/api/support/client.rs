@@ -67,8 +67,8 @@ impl ApiClient {
         self.post("/analyses", body).await
     }
 
-    pub async fn get_analysis(&self, ticket: &Value) -> Value {
-        let path = format!("/analyses/{}", ticket["id"].as_str().unwrap());
+    pub async fn get_analysis(&self, reference: &Value) -> Value {
+        let path = format!("/analyses/{}", reference["id"].as_str().unwrap());
         self.get(&path).await.expect_status(200)
     }
 

@@ -13,7 +13,7 @@ pub struct MockSmtpServer {
 
 #[derive(Default)]
 struct SmtpState {
-    is_down: AtomicBool,
+    is_unavailable: AtomicBool,
     mails: Mutex<Vec<String>>,
 }
 
@@ -25,7 +25,7 @@ impl MockSmtpServer {
         let server_state = state.clone();
         tokio::spawn(async move {
             while let Ok((stream, _)) = listener.accept().await {
-                if !server_state.is_down.load(Ordering::SeqCst) {
+                if !server_state.is_unavailable.load(Ordering::SeqCst) {
                     tokio::spawn(run_session(stream, server_state.clone()));
                 }
             }
@@ -34,8 +34,10 @@ impl MockSmtpServer {
     }
 
     /// While it is down, the server closes each connection without a greeting.
-    pub fn set_down(&self, is_down: bool) {
-        self.state.is_down.store(is_down, Ordering::SeqCst);
+    pub fn set_unavailable(&self, is_unavailable: bool) {
+        self.state
+            .is_unavailable
+            .store(is_unavailable, Ordering::SeqCst);
     }
 
     /// Returns each mail's headers and body, oldest first.

@@ -17,7 +17,7 @@ const MAX_LENGTH_TERM_WORDS: usize = 120;
 /// Words up to this length keep their identity in a shape: they are mostly function words.
 const MAX_FUNCTION_WORD_BYTES: usize = 3;
 
-static MODEL: LazyLock<LinearModel> = LazyLock::new(|| {
+pub(super) static MODEL: LazyLock<LinearModel> = LazyLock::new(|| {
     LinearModel::from_bytes(include_bytes!("../../weights/ai_text.bin"))
         .expect("weights/ai_text.bin is a weight file")
 });

@@ -25,7 +25,7 @@ const GENERATED_TITLES: [&str; 5] = [
     "five stars",
 ];
 
-static MODEL: LazyLock<LinearModel> = LazyLock::new(|| {
+pub(super) static MODEL: LazyLock<LinearModel> = LazyLock::new(|| {
     LinearModel::from_bytes(include_bytes!("../../weights/sentiment.bin"))
         .expect("weights/sentiment.bin is a weight file")
 });

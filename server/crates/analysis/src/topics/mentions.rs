@@ -2,9 +2,6 @@
 
 use std::ops::Range;
 
-use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
-
 use super::excerpt::{TextRange, build_excerpt};
 use super::pattern_index::PatternMatch;
 use super::rule_set::{Phrase, RULE_SET};
@@ -19,8 +16,7 @@ const MAX_MATCH_BYTES: usize = 200;
 const PREFERRED_MATCH_LENGTH: usize = 4;
 
 /// One review's report of one topic.
-#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
+#[derive(Clone, Debug, PartialEq, Eq)]
 pub struct TopicMention {
     pub topic: Topic,
     /// The sentence with the match. A long sentence is cut, with an ellipsis at each cut.
@@ -28,7 +24,6 @@ pub struct TopicMention {
     /// The match in `excerpt`.
     pub matched_range: TextRange,
     /// The match in the review's text; null if only the title reports the topic.
-    #[schema(required)]
     pub text_range: Option<TextRange>,
     /// Whether the phrase would count at any rating.
     pub is_clear: bool,

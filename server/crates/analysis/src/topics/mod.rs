@@ -20,4 +20,5 @@ mod topic;
 pub use excerpt::TextRange;
 pub use mentions::{TopicMention, find_topic_mentions};
 pub use red_flags::{RedFlag, aggregate_red_flags};
+pub(crate) use rule_set::load_rules;
 pub use topic::{Severity, Topic};

@@ -7,11 +7,11 @@ use super::pattern::Pattern;
 
 const OPERATORS: [char; 6] = ['(', ')', '|', '?', '!', '&'];
 
-/// The vocabulary piece with the words that `^` and `$` test for.
+/// The subpattern with the words that `^` and `$` test for.
 pub const CLAUSE_BOUNDARY: &str = "<clause-boundary>";
-/// The vocabulary piece with the words that a `~` gap does not skip.
+/// The subpattern with the words that a `~` gap does not skip.
 const CLAUSE_GAP_STOP: &str = "<clause-gap-stop>";
-/// The vocabulary piece with the words that a `*` or `@` gap does not skip.
+/// The subpattern with the words that a `*` or `@` gap does not skip.
 const SENTENCE_GAP_STOP: &str = "<sentence-gap-stop>";
 
 #[derive(Default)]
@@ -22,7 +22,7 @@ pub struct PatternParser {
 
 impl PatternParser {
     /// Makes `name`, such as `<duration>`, stand for the pattern `source` in later patterns.
-    pub fn define_piece(&mut self, name: &str, source: &str) -> Result<(), String> {
+    pub fn define_subpattern(&mut self, name: &str, source: &str) -> Result<(), String> {
         let pattern = self.parse_source(source)?;
         match self.vocabulary.insert(name.to_owned(), pattern) {
             Some(_) => Err(format!("{name} is already defined")),
@@ -39,7 +39,7 @@ impl PatternParser {
         Ok(pattern)
     }
 
-    /// Returns the words of a vocabulary piece that consists of single words.
+    /// Returns the words of a subpattern that consists of single words.
     pub fn get_word_set(&self, name: &str) -> Result<WordSet, String> {
         match self.vocabulary.get(name) {
             Some(Pattern::Word(set)) => Ok(set.clone()),
@@ -130,8 +130,8 @@ impl PatternParser {
             Some('~') => parse_gap(term, self.get_word_set(CLAUSE_GAP_STOP)?),
             Some('*' | '@') => parse_gap(term, self.get_word_set(SENTENCE_GAP_STOP)?),
             Some('<') => {
-                let piece = self.vocabulary.get(term).cloned();
-                piece.ok_or_else(|| format!("{term} is not defined"))
+                let subpattern = self.vocabulary.get(term).cloned();
+                subpattern.ok_or_else(|| format!("{term} is not defined"))
             }
             Some(_) => {
                 let forms = term

@@ -40,7 +40,7 @@ const EXPERIENCE_TOPICS: &[Topic] = &[
     SupportWarranty,
 ];
 
-/// In load order: a vocabulary piece must be defined before its first use.
+/// In load order: a subpattern must be defined before its first use.
 pub const RULE_FILES: &[RuleFile] = &[
     embed_rule_file!("vocabulary.rules", &[]),
     embed_rule_file!("safety_fire.rules", &[Safety]),

@@ -15,6 +15,10 @@ pub static RULE_SET: LazyLock<RuleSet> = LazyLock::new(|| {
     compile_rule_set().unwrap_or_else(|error| panic!("invalid red-flag rule: {error}"))
 });
 
+pub fn load_rules() {
+    LazyLock::force(&RULE_SET);
+}
+
 pub struct RuleSet {
     pub lexicon: Lexicon,
     pub phrases: PatternIndex<Phrase>,
@@ -40,7 +44,7 @@ impl RuleCompiler {
     fn add_entry(&mut self, entry: &Entry, topics: &[Topic]) -> Result<(), String> {
         match entry.key {
             "example" => {}
-            name if name.starts_with('<') => self.parser.define_piece(name, &entry.value)?,
+            name if name.starts_with('<') => self.parser.define_subpattern(name, &entry.value)?,
             strength @ ("clear" | "weak") => {
                 let &[topic] = topics else {
                     return Err("a phrase requires a file with exactly one topic".to_owned());

@@ -22,7 +22,7 @@ fn load_examples() -> Vec<RuleExample> {
         let mut entries = file.parse_entries().into_iter();
         while let Some(rule) = entries.next() {
             if rule.key.starts_with('<') {
-                parser.define_piece(rule.key, &rule.value).unwrap();
+                parser.define_subpattern(rule.key, &rule.value).unwrap();
                 continue;
             }
             let Some(example) = entries.next().filter(|entry| entry.key == "example") else {

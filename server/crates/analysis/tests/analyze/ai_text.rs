@@ -7,7 +7,7 @@ const ASSISTANT_TEXT: &str = "This bread maker has truly exceeded my expectation
     Whether you are a beginner or a seasoned baker, it is a fantastic addition to any kitchen.";
 
 fn analyze_text(text: &str) -> AnalysisResult {
-    analyze(vec![create_review(5, 0, text)])
+    run_analysis(vec![create_review(5, 0, text)])
 }
 
 fn predict_probability(text: &str) -> Option<f64> {

@@ -10,7 +10,7 @@ fn create_campaign(count: u64, stars: u8) -> Vec<Review> {
 }
 
 fn analyze_with_quiet_history(reviews: Vec<Review>) -> AnalysisResult {
-    analyze([reviews, create_series(30, 4, 5, 12)].concat())
+    run_analysis([reviews, create_series(30, 4, 5, 12)].concat())
 }
 
 #[test]
@@ -86,7 +86,7 @@ fn spike_with_mixed_ratings_is_no_burst() {
 fn busy_season_is_no_burst() {
     let season = (0..4).flat_map(|_| create_series(60, 5, 70, 1));
     let reviews = [season.collect(), create_series(100, 5, 5, 20)].concat();
-    assert_eq!(analyze(reviews).summary.flagged_count, 0);
+    assert_eq!(run_analysis(reviews).summary.flagged_count, 0);
 }
 
 #[test]

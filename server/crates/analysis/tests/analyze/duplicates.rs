@@ -5,7 +5,7 @@ use crate::fixtures::*;
 #[test]
 fn review_given_twice_counts_once_and_is_no_pattern() {
     let review = create_review(5, 3, KETTLE_TEXT);
-    let result = analyze(vec![review.clone(), review]);
+    let result = run_analysis(vec![review.clone(), review]);
     assert_eq!(
         (
             result.summary.reviews_analysed,
@@ -24,7 +24,7 @@ fn copy_without_a_reviewer_id_is_the_same_review() {
         text: KETTLE_TEXT.to_uppercase(),
         ..review.clone()
     };
-    assert_eq!(analyze(vec![copy, review]).summary.reviews_analysed, 1);
+    assert_eq!(run_analysis(vec![copy, review]).summary.reviews_analysed, 1);
 }
 
 #[test]
@@ -33,5 +33,5 @@ fn same_content_by_different_reviewers_is_two_reviews() {
         create_review(5, 3, "Love it"),
         create_review(5, 3, "Love it"),
     ];
-    assert_eq!(analyze(reviews).summary.reviews_analysed, 2);
+    assert_eq!(run_analysis(reviews).summary.reviews_analysed, 2);
 }

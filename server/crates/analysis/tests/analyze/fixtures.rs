@@ -30,7 +30,7 @@ pub fn create_series(count: u64, stars: u8, days_ago: u64, interval_days: u64) -
         .collect()
 }
 
-pub fn analyze(reviews: Vec<Review>) -> AnalysisResult {
+pub fn run_analysis(reviews: Vec<Review>) -> AnalysisResult {
     analyze_reviews(&AnalysisInput::new(reviews, TODAY))
 }
 

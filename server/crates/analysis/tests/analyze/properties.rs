@@ -135,13 +135,13 @@ proptest! {
     #[test]
     fn huge_text_is_assessed_by_its_start(piece in generate_text(), ending in generate_text()) {
         let start = format!("{piece} ").repeat(100_000 / (piece.len() + 1));
-        let analyze_text = |text: &str| analyze(vec![Review { title: text.to_owned(), ..create_review(3, 0, text) }]);
+        let analyze_text = |text: &str| run_analysis(vec![Review { title: text.to_owned(), ..create_review(3, 0, text) }]);
         prop_assert_eq!(analyze_text(&format!("{start}{ending}")), analyze_text(&start));
     }
 
     #[test]
     fn non_latin_text_is_never_ai_like(text in "([а-яα-ωぁ-ん一-龠ا-يक-ह가-힣😀-🙏]{1,8} ){0,40}") {
-        prop_assert_eq!(analyze(vec![create_review(5, 0, &text)]).reviews[0].ai_probability, None);
+        prop_assert_eq!(run_analysis(vec![create_review(5, 0, &text)]).reviews[0].ai_probability, None);
     }
 }
 
@@ -156,7 +156,7 @@ fn extreme_dates_and_stars_are_counted() {
             })
         });
     assert_eq!(
-        analyze(reviews.collect()).summary.evidence.star_counts,
+        run_analysis(reviews.collect()).summary.evidence.star_counts,
         [6, 0, 0, 0, 6]
     );
 }

@@ -10,7 +10,7 @@ fn create_reports(text: &str) -> Vec<Review> {
 
 #[test]
 fn three_safety_reports_give_a_red_flag_and_a_warning() {
-    let result = analyze(create_reports("The base caught fire."));
+    let result = run_analysis(create_reports("The base caught fire."));
     assert_eq!(
         (result.red_flags[0].topic, result.red_flags[0].mention_count),
         (Topic::Safety, 3)
@@ -23,7 +23,7 @@ fn three_safety_reports_give_a_red_flag_and_a_warning() {
 
 #[test]
 fn flagged_reviews_keep_their_topics_but_give_no_red_flag() {
-    let result = analyze(create_reports(
+    let result = run_analysis(create_reports(
         "The base caught fire on my counter last night.",
     ));
     assert_eq!(result.reviews[0].topics[0].topic, Topic::Safety);

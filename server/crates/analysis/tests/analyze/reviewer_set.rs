@@ -52,6 +52,16 @@ fn flags_new_reviewers_of_the_same_other_products() {
 }
 
 #[test]
+fn an_unrelated_reviewer_does_not_hide_a_set() {
+    let mut unrelated = create_history(1);
+    unrelated.other_reviews[1].date = get_date(0);
+
+    let result = analyze_histories((0..4).map(create_history).chain([unrelated]));
+
+    assert_eq!(result.summary.flag_counts.pattern, 4);
+}
+
+#[test]
 fn three_reviewers_are_tested_but_no_set() {
     let summary = analyze_histories((0..3).map(create_history)).summary;
     assert_eq!(

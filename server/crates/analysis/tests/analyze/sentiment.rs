@@ -7,7 +7,7 @@ const PRAISE: &str = "Works great and we love it, very happy with this kettle.";
 const COMPLAINT: &str = "Terrible, it does not work at all. Waste of money, I returned it.";
 
 fn is_positive(review: Review) -> bool {
-    analyze(vec![review]).summary.evidence.positive_count == 1
+    run_analysis(vec![review]).summary.evidence.positive_count == 1
 }
 
 fn is_text_positive(stars: u8, text: &str) -> bool {

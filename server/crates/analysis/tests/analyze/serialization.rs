@@ -1,11 +1,11 @@
-use analysis::AnalysisResult;
+use analysis::AnalysisSummary;
 use serde_json::json;
 
 use crate::fixtures::*;
 
 #[test]
-fn result_serializes_with_the_api_field_names() {
-    let result = analyze(vec![create_review(2, 0, "")]);
+fn summary_serializes_with_the_api_field_names() {
+    let summary = run_analysis(vec![create_review(2, 0, "")]).summary;
     let expected = json!({
         "score": 60, "verdict": "Caution", "authenticity": 100, "sentiment": 0, "trend": 50,
         "reviewsAnalysed": 1, "flaggedCount": 0,
@@ -22,14 +22,10 @@ fn result_serializes_with_the_api_field_names() {
                 "buckets": [{ "startDate": "2027-01-10", "reviewCount": 1, "burstCount": 0 }],
             },
         },
-        "redFlags": [],
-        "reviews": [
-            { "flags": [], "flagReason": null, "aiProbability": null, "topics": [], "isDuplicate": false },
-        ],
     });
-    assert_eq!(serde_json::to_value(&result).unwrap(), expected);
+    assert_eq!(serde_json::to_value(&summary).unwrap(), expected);
     assert_eq!(
-        serde_json::from_value::<AnalysisResult>(expected).unwrap(),
-        result
+        serde_json::from_value::<AnalysisSummary>(expected).unwrap(),
+        summary
     );
 }

@@ -11,7 +11,7 @@ fn create_reviews(texts: &[&str]) -> Vec<Review> {
 }
 
 fn analyze_texts(texts: &[&str]) -> AnalysisResult {
-    analyze(create_reviews(texts))
+    run_analysis(create_reviews(texts))
 }
 
 #[test]
@@ -49,7 +49,7 @@ fn first_copy_by_one_reviewer_stays_unflagged() {
         ..first.clone()
     };
     assert_eq!(
-        list_flagged_indexes(&analyze(vec![second, first]), Flag::Pattern),
+        list_flagged_indexes(&run_analysis(vec![second, first]), Flag::Pattern),
         [0]
     );
 }
@@ -61,7 +61,7 @@ fn missing_reviewer_ids_are_not_the_same_reviewer() {
         .iter_mut()
         .for_each(|review| review.reviewer_id = None);
     assert_eq!(
-        list_flagged_indexes(&analyze(reviews), Flag::Pattern),
+        list_flagged_indexes(&run_analysis(reviews), Flag::Pattern),
         [0, 1]
     );
 }

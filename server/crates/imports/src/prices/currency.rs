@@ -1,36 +1,23 @@
 //! The ways in which a file can name a marketplace's currency.
 
-/// Each code with its other spellings, in lower case and without spaces.
-const SPELLINGS: [(&str, &str); 17] = [
-    ("USD", "$ us$ $us"),
-    ("EUR", "€ euro euros"),
-    ("GBP", "£"),
-    ("JPY", "¥ ￥ 円 yen"),
-    ("CAD", "$ c$ ca$ cdn$ $ca"),
-    ("AUD", "$ a$ au$"),
-    ("MXN", "$ mx$"),
-    ("SGD", "$ s$"),
-    ("BRL", "r$"),
-    ("INR", "₹ rs rs."),
-    ("SEK", "kr kr."),
-    ("PLN", "zł"),
-    ("TRY", "₺ tl"),
-    ("ZAR", "r"),
-    ("AED", "د.إ د.إ."),
-    ("SAR", "ر.س ر.س."),
-    ("EGP", "e£ ج.م ج.م."),
-];
+use storefront::CURRENCY_SYMBOLS;
 
 /// Returns the ISO 4217 code that `label` names, such as `€`, `eur` or `USD $`. A symbol that
 /// several currencies share is `preferred_currency` if that is one of them.
 pub fn identify_currency(label: &str, preferred_currency: &str) -> Option<&'static str> {
     let label = label.replace(' ', "").to_lowercase();
-    let matches = SPELLINGS.iter().filter(|(code, spellings)| {
-        let symbol = match label.split_at_checked(code.len()) {
-            Some((prefix, symbol)) if prefix.eq_ignore_ascii_case(code) => symbol,
-            _ => &label,
+    let matches = CURRENCY_SYMBOLS.iter().filter(|(code, symbols)| {
+        let is_symbol = |text: &str| {
+            symbols
+                .iter()
+                .any(|symbol| symbol.eq_ignore_ascii_case(text))
         };
-        symbol.is_empty() || spellings.split(' ').any(|spelling| spelling == symbol)
+        let text_after_code = (label.split_at_checked(code.len()))
+            .filter(|(prefix, _)| prefix.eq_ignore_ascii_case(code))
+            .map(|(_, rest)| rest);
+        label.is_empty()
+            || is_symbol(&label)
+            || text_after_code.is_some_and(|rest| rest.is_empty() || is_symbol(rest))
     });
     matches
         .map(|(code, _)| *code)

@@ -42,11 +42,11 @@ impl<'a> UnresolvedRow<'a> {
         let date_text = record.get_field(layout.date_index);
         let price_text = record.get_field(layout.price_index);
         let date =
-            DateCell::parse(date_text).map_err(|fault| describe_cell("date", date_text, fault))?;
+            DateCell::parse(date_text).map_err(|cause| describe_cell("date", date_text, cause))?;
         let amount = (!price_text.is_empty())
             .then(|| AmountCell::parse(price_text, options.product.marketplace.currency()))
             .transpose()
-            .map_err(|fault| describe_cell("price", price_text, &fault))?;
+            .map_err(|cause| describe_cell("price", price_text, &cause))?;
         Ok(Self {
             line_number: record.line_number,
             date_text,
@@ -75,10 +75,10 @@ impl<'a> UnresolvedRow<'a> {
         });
         Ok(PriceRow {
             line_number: self.line_number,
-            date: date.map_err(|fault| describe_cell("date", self.date_text, fault))?,
+            date: date.map_err(|cause| describe_cell("date", self.date_text, cause))?,
             price: price
                 .transpose()
-                .map_err(|fault| describe_cell("price", self.price_text, &fault))?,
+                .map_err(|cause| describe_cell("price", self.price_text, &cause))?,
         })
     }
 }
@@ -133,6 +133,6 @@ fn validate_offer(record: &Record, layout: &Layout, options: &PriceOptions) -> R
     Ok(())
 }
 
-fn describe_cell(column_name: &str, value: &str, fault: &str) -> String {
-    format!("{column_name} {} {fault}", quote_value(value))
+fn describe_cell(column_name: &str, value: &str, cause: &str) -> String {
+    format!("{column_name} {} {cause}", quote_value(value))
 }

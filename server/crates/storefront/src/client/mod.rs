@@ -10,7 +10,7 @@ use std::{sync::Arc, time::Duration};
 pub use error::FetchError;
 use reqwest::{Response, StatusCode, header::CONTENT_TYPE};
 use robots::RobotsCache;
-use transport::{Transport, convert_status, read_body, resolve_location};
+use transport::{Transport, convert_status, read_body, read_unblocked_body, resolve_location};
 use url::Url;
 
 use crate::{
@@ -20,7 +20,7 @@ use crate::{
 };
 
 /// Amazon's conditions of use ask automated agents to identify themselves as `Agent/<name>`.
-pub const USER_AGENT: &str = concat!("Fairstar/", env!("CARGO_PKG_VERSION"), " Agent/Fairstar");
+const USER_AGENT: &str = concat!("Fairstar/", env!("CARGO_PKG_VERSION"), " Agent/Fairstar");
 pub const MAX_IMAGE_BYTES: usize = 2 * 1024 * 1024;
 
 const MAX_SHORT_LINK_HOPS: usize = 5;
@@ -92,8 +92,10 @@ impl Client {
             for _ in 0..MAX_SHORT_LINK_HOPS {
                 // `a.co` answers HEAD with 404, so the method is GET.
                 let response = self.transport.build_request(&url).send().await?;
-                if !response.status().is_redirection() {
-                    return Err(convert_status(response.status()));
+                let status = response.status();
+                if !status.is_redirection() {
+                    read_unblocked_body(response).await?;
+                    return Err(convert_status(status));
                 }
                 match parse_url(resolve_location(&response, &url)?.as_str()) {
                     Some(Link::Product(key)) => return Ok(key),

@@ -1,4 +1,4 @@
-//! Each marketplace's robots.txt, fetched and cached as RFC 9309 describes.
+//! Each marketplace's robots.txt, cached for a day. A redirect is not followed: it fails the fetch.
 
 use std::{collections::HashMap, time::Duration};
 
@@ -8,14 +8,13 @@ use tokio::{sync::Mutex, time::Instant};
 
 use super::{
     FetchError,
-    transport::{Transport, convert_status, read_body},
+    transport::{Transport, convert_status, read_unblocked_body},
 };
-use crate::{Marketplace, Page, ProductKey, UnreadableReason, page::classify_error_page};
+use crate::{Marketplace, ProductKey, UnreadableReason};
 
 /// The name that a `User-agent` line must use to address this client.
 const AGENT_NAME: &str = "Fairstar";
 const CACHE_LIFETIME: Duration = Duration::from_hours(24);
-const MAX_ROBOTS_BYTES: usize = 512 * 1024;
 
 #[derive(Debug)]
 struct CacheEntry {
@@ -64,13 +63,8 @@ async fn fetch_rules(transport: &Transport, marketplace: Marketplace) -> Result<
     let url = format!("https://{}/robots.txt", marketplace.host());
     let response = transport.build_request(&url).send().await?;
     let status = response.status();
-    let body = read_body(response, MAX_ROBOTS_BYTES).await?;
     // A robot check would otherwise parse as a file without rules.
-    if body.trim_ascii_start().starts_with(b"<")
-        && let Some(Page::Blocked(reason)) = classify_error_page(&String::from_utf8_lossy(&body))
-    {
-        return Err(FetchError::Blocked(reason));
-    }
+    let body = read_unblocked_body(response).await?;
     let rules = match status {
         StatusCode::OK => body.as_slice(),
         StatusCode::NOT_FOUND | StatusCode::GONE => b"",

@@ -10,9 +10,11 @@ use reqwest::{
 use url::Url;
 
 use super::{FetchError, USER_AGENT};
-use crate::{BlockReason, Marketplace};
+use crate::{BlockReason, Marketplace, Page, page::classify_error_page};
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
+/// For robots.txt and the error pages of short links.
+const MAX_OTHER_BODY_BYTES: usize = 512 * 1024;
 
 #[derive(Clone, Debug)]
 pub(super) struct Transport {
@@ -75,6 +77,17 @@ pub(super) async fn read_body(
             return Err(FetchError::TooLarge { max_bytes });
         }
         body.extend_from_slice(&chunk);
+    }
+    Ok(body)
+}
+
+/// Reads a body that is no product page, and fails if it is a block page, whatever its status.
+pub(super) async fn read_unblocked_body(response: Response) -> Result<Vec<u8>, FetchError> {
+    let body = read_body(response, MAX_OTHER_BODY_BYTES).await?;
+    if body.trim_ascii_start().starts_with(b"<")
+        && let Some(Page::Blocked(reason)) = classify_error_page(&String::from_utf8_lossy(&body))
+    {
+        return Err(FetchError::Blocked(reason));
     }
     Ok(body)
 }

@@ -4,7 +4,7 @@ use regex::Regex;
 use rust_decimal::Decimal;
 
 use super::{normalize_characters, number::parse_grouped_integer};
-use crate::{MAX_PRICE, get_minor_unit_digits, round_to_minor_unit};
+use crate::{CURRENCY_SYMBOLS, MAX_PRICE, get_minor_unit_digits, round_to_minor_unit};
 
 /// Captures the text before, within and after the only number.
 static PRICE: LazyLock<Regex> = compile_regex!(r"^([^0-9]*)([0-9](?:[0-9.,'’ ]*[0-9])?)([^0-9]*)$");
@@ -54,42 +54,12 @@ fn parse_amount(number: &str, minor_unit_digits: u32) -> Option<Decimal> {
         .ok()
 }
 
-fn resolve_currency<'a>(symbol: &'a str, page_currency: &'a str) -> Option<&'a str> {
-    // The first candidate is the default for a symbol that several currencies share.
-    let candidates: &[&str] = match symbol {
-        "$" => &[
-            "USD", "CAD", "MXN", "AUD", "SGD", "NZD", "HKD", "TWD", "ARS", "CLP", "COP",
-        ],
-        "¥" | "￥" => &["JPY", "CNY"],
-        "kr" | "kr." => &["SEK", "DKK", "NOK", "ISK"],
-        "US$" | "$US" | "$ US" => &["USD"],
-        "CA$" | "C$" | "CDN$" | "$CA" | "$ CA" => &["CAD"],
-        "MX$" => &["MXN"],
-        "A$" | "AU$" => &["AUD"],
-        "S$" => &["SGD"],
-        "NZ$" => &["NZD"],
-        "HK$" => &["HKD"],
-        "R$" => &["BRL"],
-        "€" => &["EUR"],
-        "£" => &["GBP"],
-        "円" => &["JPY"],
-        "₹" | "Rs." => &["INR"],
-        "zł" => &["PLN"],
-        "TL" | "₺" => &["TRY"],
-        "R" => &["ZAR"],
-        "₫" => &["VND"],
-        "₩" => &["KRW"],
-        "₪" => &["ILS"],
-        "درهم" | "د.إ." => &["AED"],
-        "ريال" | "ر.س." => &["SAR"],
-        "جنيه" | "ج.م." | "E£" => &["EGP"],
-        _ => return is_currency_code(symbol).then_some(symbol),
-    };
-    Some(if candidates.contains(&page_currency) {
-        page_currency
-    } else {
-        candidates[0]
-    })
+fn resolve_currency<'a>(symbol: &'a str, page_currency: &str) -> Option<&'a str> {
+    (CURRENCY_SYMBOLS.iter())
+        .filter(|(_, symbols)| symbols.contains(&symbol))
+        .map(|(code, _)| *code)
+        .min_by_key(|code| *code != page_currency)
+        .or(is_currency_code(symbol).then_some(symbol))
 }
 
 fn is_currency_code(text: &str) -> bool {

@@ -3,6 +3,7 @@
 use chrono::NaiveDate;
 use rust_decimal::{Decimal, prelude::ToPrimitive};
 use serde::{Deserialize, Serialize, Serializer, ser::SerializeMap};
+use utoipa::ToSchema;
 
 use crate::ProductId;
 
@@ -94,18 +95,21 @@ pub enum OfferCondition {
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub struct StarHistogram(pub [u8; 5]);
 
-/// Amazon's generated summary of the reviews.
-#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize)]
+/// The store's own generated summary of the reviews.
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 pub struct CustomersSay {
+    #[schema(required)]
     pub summary: Option<String>,
     pub aspects: Vec<Aspect>,
 }
 
-#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize)]
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Aspect {
     pub name: String,
+    #[schema(required)]
     pub positive_count: Option<u32>,
+    #[schema(required)]
     pub negative_count: Option<u32>,
 }
 

@@ -20,7 +20,11 @@ fn build_history(runs: &[(&str, usize)]) -> PriceHistory {
     }
 }
 
-fn summarize(runs: &[(&str, usize)], price: &str, list_price: Option<&str>) -> PriceSummary {
+fn summarize_price_runs(
+    runs: &[(&str, usize)],
+    price: &str,
+    list_price: Option<&str>,
+) -> PriceSummary {
     let list_price = list_price.map(|price| price.parse().unwrap());
     summarize_prices(&build_history(runs), price.parse().ok(), list_price, "USD")
 }
@@ -39,15 +43,15 @@ fn labels_each_side_of_each_boundary() {
         ("30.00", DealLabel::FairPrice),
         ("30.01", DealLabel::AboveAverage),
     ] {
-        let label = summarize(&runs, price, None).deal_label;
+        let label = summarize_price_runs(&runs, price, None).deal_label;
         assert_eq!(label, expected, "{price}");
     }
 }
 
 #[test]
 fn needs_thirty_points_for_a_label() {
-    let sparse = summarize(&[("20.00", 29)], "20.00", None);
-    let sufficient = summarize(&[("20.00", 30)], "20.00", None);
+    let sparse = summarize_price_runs(&[("20.00", 29)], "20.00", None);
+    let sufficient = summarize_price_runs(&[("20.00", 30)], "20.00", None);
 
     assert_eq!(sparse.deal_label, DealLabel::NotEnoughData);
     assert_eq!(sparse.cheaper_than_percent, None);
@@ -75,14 +79,14 @@ fn an_empty_history_has_no_figures() {
 fn averages_the_last_ninety_days_in_the_minor_unit() {
     let runs = [("99.00", 1), ("10.00", 45), ("10.01", 45)];
 
-    let summary = summarize(&runs, "10.01", None);
+    let summary = summarize_price_runs(&runs, "10.01", None);
 
     assert_eq!(format_money(summary.avg90d), "10.01");
 }
 
 #[test]
 fn the_high_includes_a_price_that_rose_today() {
-    let summary = summarize(&[("20.00", 40)], "25.00", None);
+    let summary = summarize_price_runs(&[("20.00", 40)], "25.00", None);
 
     assert_eq!(format_money(summary.high1y), "25.00");
     assert!(!summary.is_unchanged);
@@ -90,13 +94,13 @@ fn the_high_includes_a_price_that_rose_today() {
 
 #[test]
 fn a_price_is_unchanged_from_the_second_point() {
-    assert!(!summarize(&[("20.00", 1)], "20.00", None).is_unchanged);
-    assert!(summarize(&[("20.00", 2)], "20.00", None).is_unchanged);
+    assert!(!summarize_price_runs(&[("20.00", 1)], "20.00", None).is_unchanged);
+    assert!(summarize_price_runs(&[("20.00", 2)], "20.00", None).is_unchanged);
 }
 
 #[test]
 fn counts_only_days_with_a_strictly_higher_price() {
-    let summary = summarize(&[("30.00", 30), ("20.00", 10)], "20.00", None);
+    let summary = summarize_price_runs(&[("30.00", 30), ("20.00", 10)], "20.00", None);
 
     assert_eq!(summary.cheaper_than_percent, Some(75));
 }
@@ -108,7 +112,7 @@ fn compares_the_list_price_with_the_high() {
         ([("94.99", 29), ("52.00", 1)], DiscountStatus::Inflated),
         ([("60.00", 28), ("52.00", 1)], DiscountStatus::Unverified),
     ] {
-        let summary = summarize(&runs, "52.00", Some("100.00"));
+        let summary = summarize_price_runs(&runs, "52.00", Some("100.00"));
         let check = summary.discount_check.unwrap();
         assert_eq!((check.status, check.claimed_percent), (expected, 48));
     }
@@ -118,7 +122,7 @@ fn compares_the_list_price_with_the_high() {
 fn the_sparkline_keeps_a_one_day_low() {
     let runs = [("50.00", 200), ("9.99", 1), ("50.00", 164)];
 
-    let sparkline = summarize(&runs, "50.00", None).sparkline;
+    let sparkline = summarize_price_runs(&runs, "50.00", None).sparkline;
 
     let low = sparkline.iter().map(|point| point.price.amount()).min();
     assert!(sparkline.len() <= 60);

@@ -1,6 +1,7 @@
 use storefront::{Link, parse_link};
 
 use super::*;
+use crate::fixtures::CAPTCHA;
 
 const LINK_PATH: &str = "/a.co/d/hop1";
 const PRODUCT_URL: &str = "https://www.amazon.de/Kessel/dp/B0TEST0001?ref=share";
@@ -106,4 +107,15 @@ async fn redirect_without_a_location_is_an_error() {
         resolve_link(&store).await,
         Err(FetchError::UnexpectedStatus(301))
     ));
+}
+
+#[tokio::test]
+async fn robot_check_is_a_block_whatever_its_status() {
+    for status in [200, 503] {
+        let store = MockStore::start_with(LINK_PATH, build_response(status, CAPTCHA)).await;
+        assert!(matches!(
+            resolve_link(&store).await,
+            Err(FetchError::Blocked(_))
+        ));
+    }
 }

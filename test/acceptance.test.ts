@@ -81,7 +81,8 @@ test('6. Deal label: 20.50 against a 1-year low of 20.00 is a great deal', async
   await launchWithReport(GREAT_DEAL_REPORT);
   expect(screen.getByLabelText('1-year low: $20.00')).toBeOnTheScreen();
   expect(screen.getAllByText('$20.50')).not.toHaveLength(0);
-  expect(screen.getByText('Great deal')).toBeOnTheScreen();
+  // In the header and on the price card.
+  expect(screen.getAllByText('Great deal')).toHaveLength(2);
 });
 
 test('7. Target validation: 55 against a price of 50.00 shows an error and saves nothing', async () => {

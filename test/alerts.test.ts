@@ -49,6 +49,22 @@ describe('Set Alert', () => {
     expect(screen.getByLabelText('Target price')).toHaveDisplayValue('41');
   });
 
+  test('opens the Watchlist from the message about the cap', async () => {
+    const phone = await launchWithReport();
+    phone.override('PUT /alerts', () => buildProblem(409, 'alertLimitReached'));
+    await saveAlert('41');
+    await pressControl(/You already have 50 active alerts/);
+    expect(screen.getByText('Track a product to see it here.')).toBeOnTheScreen();
+  });
+
+  test('deletes the alert with Stop tracking', async () => {
+    const phone = await launchWithAlert();
+    await pressControl(/^Edit alert for/);
+    await pressControl('Stop tracking');
+    await advanceTime(UNDO_PERIOD_MS);
+    expect(phone.server.listAlerts()).toEqual([]);
+  });
+
   test('updates the existing alert from the Watchlist', async () => {
     const phone = await launchWithAlert();
     await saveAlert('35', /^Edit alert for/);

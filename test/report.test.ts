@@ -63,7 +63,7 @@ test('a test that could examine few of the reviews says how many', async () => {
   const testedCounts = { pattern: 100, aiText: 12, burst: 100 };
   const evidence = { ...SOLID_REPORT.analysis.evidence, testedCounts };
   await launchWithReport(buildReport({ analysis: buildAnalysis({ evidence }) }));
-  expect(screen.getByText(/15 words or more, so it read only 12\./)).toBeOnTheScreen();
+  expect(screen.getByText(/15 words or more, so it covered 12 of the 100\./)).toBeOnTheScreen();
 });
 
 test('reviews that no test could examine are not called unsuspicious', async () => {
@@ -71,6 +71,13 @@ test('reviews that no test could examine are not called unsuspicious', async () 
   const evidence = { ...SOLID_REPORT.analysis.evidence, testedCounts };
   await launchWithReport(buildReport({ analysis: buildAnalysis({ evidence, flaggedCount: 0 }) }));
   expect(screen.getByText(/^These reviews gave our tests too little/)).toBeOnTheScreen();
+});
+
+test('reviews without English text get no all-clear on red flags', async () => {
+  const testedCounts = { pattern: 100, aiText: 0, burst: 100 };
+  const evidence = { ...SOLID_REPORT.analysis.evidence, testedCounts };
+  await launchWithReport(buildReport({ analysis: buildAnalysis({ evidence, redFlags: [] }) }));
+  expect(screen.getByText('Too little to go on')).toBeOnTheScreen();
 });
 
 test('an inflated discount is compared with the history', async () => {
@@ -140,6 +147,12 @@ describe('Filtered Reviews', () => {
     expect(screen.getByText(`${mentionCount} shown`)).toBeOnTheScreen();
   });
 
+  test('the flag counts open only the flagged reviews', async () => {
+    await launchWithReport(FLAGGED_REPORT);
+    await pressControl('See why they were flagged');
+    expect(screen.getByText('12 shown')).toBeOnTheScreen();
+  });
+
   test('sorts by lowest stars', async () => {
     await launchWithReport(
       buildReport({ reviews: [5, 1, 3].map((stars) => buildReview({ stars })) }),
@@ -151,7 +164,7 @@ describe('Filtered Reviews', () => {
   });
 
   test('expands a review on a tap', async () => {
-    const review = buildReview();
+    const review = buildReview({ text: 'The lid sticks when it is hot. '.repeat(8).trim() });
     await launchWithReport(buildReport({ reviews: [review] }));
     await pressControl('View reviews');
     expect(screen.getByText(review.text)).toHaveProp('numberOfLines', 3);

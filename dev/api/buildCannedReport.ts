@@ -38,7 +38,7 @@ interface ReportDefinition {
 
 const FLAGS: Partial<Record<ReviewKind, { flag: Flag; reason: string }>> = {
   copied: { flag: 'pattern', reason: 'Nearly the same words as 3 other reviews.' },
-  generated: { flag: 'aiText', reason: 'Reads like AI-written text (94% likely).' },
+  generated: { flag: 'aiText', reason: 'Reads like AI-written text (a score of 94 out of 100).' },
   burst: { flag: 'burst', reason: 'One of many reviews in 2 days (usually under 1 a day).' },
 };
 

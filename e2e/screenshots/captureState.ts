@@ -52,7 +52,7 @@ export function captureState(
       await saveScreenshot(page, colorScheme, name, isFullLength);
     }
     await applySmallScreen(page);
-    await page.waitForTimeout(RENDER_WAIT_MS);
+    await page.waitForTimeout(ANIMATION_WAIT_MS);
     await saveScreenshot(page, 'small', name, isFullLength);
     expect(await listLayoutProblems(page)).toEqual([]);
   });

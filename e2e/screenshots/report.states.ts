@@ -114,8 +114,10 @@ captureState('reviews-lowest-stars', async (phone) => {
 
 captureState('reviews-expanded', async (phone) => {
   await openReviews(phone);
-  await phone.getButton(/out of 5 stars/).tap();
+  await phone.getText('Read more').tap();
 });
+
+captureState('reviews-only-flagged', (phone) => openReportAndPress(phone, /reviews are flagged/));
 
 captureState('reviews-topic', (phone) => openReportAndPress(phone, /reported in/));
 

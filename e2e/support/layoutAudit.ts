@@ -2,9 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { MAX_FONT_SCALE, sizes } from '../../src/theme/tokens';
 
+const RESIZE_WAIT_MS = 200;
+
 /** Applies the smallest supported screen and the largest font scale to what is on screen now. */
 export async function applySmallScreen(page: Page) {
   await page.setViewportSize({ width: 320, height: 568 });
+  // An open sheet takes its position from the window's height when its text next changes size.
+  await page.waitForTimeout(RESIZE_WAIT_MS);
   // A browser has no system font scale, so each text is scaled as the phone would scale it.
   await page.evaluate((scale) => {
     const texts = [...document.querySelectorAll<HTMLElement>('[dir="auto"], span, input')]
@@ -40,6 +44,12 @@ export function listLayoutProblems(page: Page) {
       }
       if (!/\p{L}|\d/u.test(name)) {
         problems.push(`A control has no name: ${control.outerHTML.slice(0, 80)}`);
+      }
+    }
+
+    for (const sheet of selectVisible('[data-testid="sheetContent"]')) {
+      if (sheet.getBoundingClientRect().bottom > innerHeight + 1) {
+        problems.push('The sheet extends below the screen');
       }
     }
 

@@ -14,6 +14,7 @@ import type { ReviewPage, ReviewSort, Topic } from './types';
 export interface ReviewFilter {
   sort: ReviewSort;
   hideFlagged: boolean;
+  onlyFlagged?: boolean;
   topic?: Topic;
 }
 

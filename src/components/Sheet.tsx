@@ -50,6 +50,7 @@ export function Sheet({ isOpen, onClose, children }: SheetProps): ReactElement {
       indicatorStyle={styles.indicator}
     >
       <ScrollView
+        testID="sheetContent"
         scrollEnabled={isScrollable}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { toEpochDay } from '../lib/dates';
@@ -11,16 +12,15 @@ const LINE_HEIGHT_SHARE = 0.8;
 
 interface SparklineProps {
   points: { date: string; price: string }[];
-  width: number;
   height: number;
 }
 
-/** Decorative: the prices beside it carry the information. Draws nothing under two points. */
-export function Sparkline({ points, width, height }: SparklineProps): ReactElement | null {
+function SparklinePlot({
+  points,
+  width,
+  height,
+}: SparklineProps & { width: number }): ReactElement {
   const colors = useColors();
-  if (points.length < 2) {
-    return null;
-  }
   const days = points.map((point) => toEpochDay(point.date));
   const prices = points.map((point) => Number(point.price));
   const firstDay = Math.min(...days);
@@ -39,7 +39,7 @@ export function Sparkline({ points, width, height }: SparklineProps): ReactEleme
   });
   const linePath = buildStepPath(steps);
   return (
-    <Svg width={width} height={height}>
+    <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
       <Path d={`${linePath}V${height}H0Z`} fill={colors.primary} fillOpacity={0.1} />
       <Path
         d={linePath}
@@ -49,5 +49,15 @@ export function Sparkline({ points, width, height }: SparklineProps): ReactEleme
         strokeLinejoin="round"
       />
     </Svg>
+  );
+}
+
+/** Decorative: the prices beside it carry the information. Draws nothing under two points. */
+export function Sparkline({ points, height }: SparklineProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={{ height }}>
+      {points.length > 1 && <SparklinePlot points={points} width={width} height={height} />}
+    </View>
   );
 }

@@ -19,10 +19,19 @@ const REVIEW_COMPARATORS: Record<ReviewSort, (first: Review, second: Review) => 
 const REVIEW_QUERY = z.object({
   sort: z.enum(['mostHelpful', 'newest', 'lowestStars']).default('mostHelpful'),
   hideFlagged: z.stringbool({ truthy: ['true'], falsy: ['false'] }).default(true),
+  onlyFlagged: z.stringbool({ truthy: ['true'], falsy: ['false'] }).default(false),
   topic: z.string().optional(),
   cursor: z.coerce.number().int().nonnegative().default(0),
 });
 const PRICE_QUERY = z.object({ range: z.enum(['1M', '3M', '1Y', 'All']).default('1Y') });
+
+function matchesQuery(review: Review, query: z.infer<typeof REVIEW_QUERY>): boolean {
+  const isFlagged = review.flags.length > 0;
+  if (query.topic) {
+    return !isFlagged && review.topics.some((topic) => topic === query.topic);
+  }
+  return query.onlyFlagged ? isFlagged : !(isFlagged && query.hideFlagged);
+}
 
 function requireReadyCheck(state: FakeState, context: Context): Check {
   const check = findLatestReadyCheck(state, findCheckedProduct(state, context));
@@ -38,11 +47,11 @@ export function addProductRoutes(app: Hono, state: FakeState): void {
   );
 
   app.get('/products/:productId/reviews', (context) => {
-    const { sort, hideFlagged, topic, cursor } = parseInput(REVIEW_QUERY, context.req.query());
+    const query = parseInput(REVIEW_QUERY, context.req.query());
+    const { sort, topic, cursor } = query;
     const check = requireReadyCheck(state, context);
     const reviews = requireCheckedProduct(state, context)
-      .report.reviews.filter((review) => review.flags.length === 0 || !(hideFlagged || topic))
-      .filter((review) => !topic || review.topics.some((candidate) => candidate === topic))
+      .report.reviews.filter((review) => matchesQuery(review, query))
       .sort(REVIEW_COMPARATORS[sort]);
     const endIndex = cursor + PAGE_SIZE;
     const page: ReviewPage = {

@@ -5,7 +5,7 @@ export const HEADPHONE_REVIEWS: ReviewGroup[] = [
     kind: 'organic',
     daysAgo: [720, 2],
     lines: `
-2 | Fine until week six | Sound is good for the money. Then one morning they wouldn't turn on and that was that. Tried three cables and the reset thing from the manual.
+2 | Fine until week six | Sound is good for the money. Then one morning they wouldn't turn on and that was that. Tried three cables and the reset thing from the manual. Left them on the charger all weekend, no light. Back to my old wired pair, which I was lucky I hadnt thrown out.
 5 | Bought for the train | I ride the 6:40 into the city and these knock out most of the rumble. Can still hear the conductor, which I guess is for the best.
 1 | Got HOT | The left cup got too hot to touch while charging. I unplugged it and put it out on the porch. Not bringing it back in the house.
 4 | Good on planes | Clamp is a bit tight with glasses. Wore them Denver to Boston anyway and slept most of the way.

@@ -19,7 +19,9 @@ pub struct ReviewsQuery {
     sort: Option<ReviewSort>,
     /// Default: true.
     hide_flagged: Option<bool>,
-    /// Selects the unflagged reviews that report the topic, whatever `hideFlagged` is.
+    /// Selects the flagged reviews, whatever `hideFlagged` is. Default: false.
+    only_flagged: Option<bool>,
+    /// Selects the unflagged reviews that report the topic, whatever the other filters are.
     topic: Option<Topic>,
     /// The previous page's `nextCursor`.
     cursor: Option<String>,
@@ -66,10 +68,11 @@ pub async fn list_reviews(
     ProductPath(key): ProductPath,
     Query(query): Query<ReviewsQuery>,
 ) -> ApiResult<Json<ReviewPage>> {
-    let filter = match (query.topic, query.hide_flagged) {
-        (Some(topic), _) => ReviewFilter::Topic(topic),
-        (None, Some(false)) => ReviewFilter::All,
-        (None, _) => ReviewFilter::Unflagged,
+    let filter = match (query.topic, query.only_flagged, query.hide_flagged) {
+        (Some(topic), _, _) => ReviewFilter::Topic(topic),
+        (None, Some(true), _) => ReviewFilter::Flagged,
+        (None, _, Some(false)) => ReviewFilter::All,
+        (None, _, _) => ReviewFilter::Unflagged,
     };
     let sort = query.sort.unwrap_or_default();
     let cursor = query.cursor.as_deref().map(str::parse).transpose()?;

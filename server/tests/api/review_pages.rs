@@ -47,6 +47,20 @@ async fn hides_flagged_reviews_by_default(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn lists_only_the_flagged_reviews_on_request(pool: PgPool) {
+    let (app, device) = TestApp::start_with_device(pool).await;
+    let mut reviews = build_reviews(0..10);
+    for review in &mut reviews[..3] {
+        review.text = COPIED_TEXT.into();
+    }
+    analyze_test_reviews(&app, &device, &reviews).await;
+
+    let page = get_reviews(&device, "onlyFlagged=true&hideFlagged=true").await;
+
+    assert_eq!(pluck(&page["reviews"], "text"), [COPIED_TEXT; 3]);
+}
+
+#[sqlx::test]
 async fn sorts_by_votes_date_or_stars(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
     let mut reviews = build_reviews(0..3);

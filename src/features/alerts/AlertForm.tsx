@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useAlert, useSaveAlert } from '../../api/alerts';
 import { useReport } from '../../api/analyses';
+import { getErrorCode } from '../../api/errors';
 import { usePrices } from '../../api/prices';
 import type { Alert, PriceSummary } from '../../api/types';
 import { Button } from '../../components/Button';
@@ -16,6 +17,7 @@ import { getCurrentEpochDay } from '../../lib/dates';
 import { getCurrencySymbol, getFractionDigits } from '../../lib/money';
 import type { ProductKey } from '../../lib/productKey';
 import { formatCount } from '../../lib/text';
+import { openTab } from '../../navigation/routes';
 import { useIsOnline } from '../../store/connection';
 import { useSettingsStore } from '../../store/settings';
 import { useMoneyFormatter } from '../../store/useMoneyFormatter';
@@ -77,6 +79,7 @@ export function AlertForm({
   const summary = useReport(productKey).data?.priceSummary;
   const saveAlert = useSaveAlert(productKey);
   const isRearming = alert?.status === 'triggered';
+  const isAtLimit = getErrorCode(saveAlert.error) === 'alertLimitReached';
   const tenPercentTarget = subtractTenPercent(currentPrice, currency);
   const [text, setText] = useState(alert && !isRearming ? alert.targetPrice : tenPercentTarget);
   const [inputError, setInputError] = useState<string | null>(null);
@@ -162,6 +165,7 @@ export function AlertForm({
           isStrong
           isAnnounced
           message={describeSaveError(saveAlert.error)}
+          onPress={isAtLimit ? () => openTab('Watchlist') : undefined}
         />
       )}
       <Button

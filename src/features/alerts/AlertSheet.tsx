@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useAlert } from '../../api/alerts';
 import { useTrackEvent } from '../../api/events';
 import type { Alert, Product } from '../../api/types';
-import { Button } from '../../components/Button';
+import { Button, TextButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -13,6 +13,7 @@ import { useMoneyFormatter } from '../../store/useMoneyFormatter';
 import { describeMissingPrice } from '../prices/describePrice';
 import { AlertForm } from './AlertForm';
 import { NOTIFICATIONS_OFF_HINT } from './describeAlert';
+import { useDeleteAlert } from './useDeleteAlert';
 
 interface AlertSheetProps {
   product: Product;
@@ -27,6 +28,7 @@ function AlertSheetContent({ product, onClose }: Omit<AlertSheetProps, 'isOpen'>
   const [isSavedAsPaused, setIsSavedAsPaused] = useState(false);
   const productKey = { productId: product.id, marketplace: product.marketplace };
   const hasAlert = useAlert(productKey) !== undefined;
+  const deleteAlert = useDeleteAlert(productKey);
 
   const handleSaved = (alert: Alert): void => {
     trackEvent('alertSaved');
@@ -41,6 +43,13 @@ function AlertSheetContent({ product, onClose }: Omit<AlertSheetProps, 'isOpen'>
     onClose();
     void pushGateway.openSettings();
   };
+  const stopTracking = (): void => {
+    onClose();
+    deleteAlert();
+  };
+  const stopButton = hasAlert && (
+    <TextButton label="Stop tracking" color="danger" onPress={stopTracking} />
+  );
 
   if (isSavedAsPaused) {
     return (
@@ -68,16 +77,20 @@ function AlertSheetContent({ product, onClose }: Omit<AlertSheetProps, 'isOpen'>
             : 'You can set an alert once it has a new price.'}
         </Text>
         <Button variant="outline" label="OK" onPress={onClose} />
+        {stopButton}
       </>
     );
   }
   return (
-    <AlertForm
-      productKey={productKey}
-      currentPrice={product.currentPrice}
-      currency={product.currency}
-      onSaved={handleSaved}
-    />
+    <>
+      <AlertForm
+        productKey={productKey}
+        currentPrice={product.currentPrice}
+        currency={product.currency}
+        onSaved={handleSaved}
+      />
+      {stopButton}
+    </>
   );
 }
 

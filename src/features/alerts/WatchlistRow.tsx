@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTrackEvent } from '../../api/events';
 import type { Alert } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
@@ -12,13 +11,13 @@ import { Sparkline } from '../../components/Sparkline';
 import { Stat, StatRow } from '../../components/Stat';
 import { SwipeRow } from '../../components/SwipeRow';
 import { Text } from '../../components/Text';
+import { useIsCompact } from '../../components/useIsCompact';
 import { openReport } from '../../navigation/routes';
-import { dequeueAlertDeletion, enqueueAlertDeletion } from '../../store/alertDeletions';
 import { useClock } from '../../store/clock';
-import { showToast, TOAST_DURATION_MS } from '../../store/toast';
 import { useMoneyFormatter } from '../../store/useMoneyFormatter';
 import { sizes, spacing } from '../../theme/tokens';
 import { describeRowStatus, getAlertActionLabel, STATUS_BADGES } from './describeAlert';
+import { useDeleteAlert } from './useDeleteAlert';
 
 interface WatchlistRowProps {
   alert: Alert;
@@ -29,7 +28,8 @@ export const WatchlistRow = memo(function WatchlistRow(props: WatchlistRowProps)
   const { alert, onEdit } = props;
   const { product } = alert;
   const cardStyles = useCardStyles();
-  const trackEvent = useTrackEvent();
+  const deleteAlert = useDeleteAlert(alert);
+  const isCompact = useIsCompact();
   const formatPrice = useMoneyFormatter(product.currency);
   useClock();
   const badge = STATUS_BADGES[alert.status];
@@ -39,12 +39,6 @@ export const WatchlistRow = memo(function WatchlistRow(props: WatchlistRowProps)
       ? formatPrice(product.currentPrice)
       : 'No price';
   const target = formatPrice(alert.targetPrice);
-
-  const deleteAlert = (): void => {
-    trackEvent('alertDeleted');
-    enqueueAlertDeletion(alert, TOAST_DURATION_MS);
-    showToast({ message: 'Removed from watchlist', onUndo: () => dequeueAlertDeletion(alert) });
-  };
 
   return (
     <SwipeRow
@@ -67,7 +61,7 @@ export const WatchlistRow = memo(function WatchlistRow(props: WatchlistRowProps)
         <View style={[layout.row, styles.heading]}>
           <ProductImage imagePath={product.imageUrl} size={48} />
           <View style={[layout.fill, styles.titleColumn]}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+            <Text variant="bodyStrong" numberOfLines={isCompact ? 2 : 1} style={styles.title}>
               {product.title}
             </Text>
             <Badge {...badge} />
@@ -77,7 +71,7 @@ export const WatchlistRow = memo(function WatchlistRow(props: WatchlistRowProps)
           <Stat label="Now" value={price} />
           <Stat label="Target" value={target} />
           <View style={styles.sparkline}>
-            <Sparkline points={alert.sparkline} width={SPARKLINE_WIDTH} height={32} />
+            <Sparkline points={alert.sparkline} height={32} />
           </View>
         </StatRow>
         {statusMessage && (
@@ -90,13 +84,11 @@ export const WatchlistRow = memo(function WatchlistRow(props: WatchlistRowProps)
   );
 });
 
-const SPARKLINE_WIDTH = 104;
-
 const styles = StyleSheet.create({
   content: { gap: spacing.sm + 2, padding: spacing.lg },
   heading: { paddingRight: sizes.touchTarget - spacing.md },
   titleColumn: { alignItems: 'flex-start', gap: spacing.xs },
   title: { maxWidth: '100%' },
-  sparkline: { width: SPARKLINE_WIDTH, justifyContent: 'center' },
+  sparkline: { flexBasis: 88, flexGrow: 1, justifyContent: 'center' },
   editButton: { position: 'absolute', top: spacing.sm, right: spacing.xs },
 });

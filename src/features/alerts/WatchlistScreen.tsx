@@ -90,7 +90,7 @@ export function WatchlistScreen(): ReactElement {
         <TabHeader title="Watchlist">
           {!!alerts?.length && (
             <Text variant="caption" color="textMuted">
-              {activeCount} of {MAX_ACTIVE_ALERTS} active
+              {activeCount} of {MAX_ACTIVE_ALERTS} alerts in use
             </Text>
           )}
         </TabHeader>

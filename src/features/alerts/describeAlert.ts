@@ -55,7 +55,9 @@ export function describeRowStatus(alert: Alert, formatPrice: MoneyFormatter): st
   if (getAgeMs(product.updatedAt) > OVERDUE_CHECK_AGE_MS) {
     return `Last checked ${formatAge(product.updatedAt)}, so the price may have changed.`;
   }
-  return product.offerStatus === 'new' ? null : 'No new offer right now. We’ll keep checking.';
+  return product.offerStatus === 'new'
+    ? null
+    : 'Not available to buy new right now. We’ll keep checking.';
 }
 
 export function describeSaveError(error: Error): string {

@@ -7,6 +7,7 @@ import { layout } from '../../components/layout';
 import { ProductImage } from '../../components/ProductImage';
 import { ScoreRing } from '../../components/ScoreDial';
 import { Text } from '../../components/Text';
+import { useIsCompact } from '../../components/useIsCompact';
 import { formatRecentTime } from '../../lib/dates';
 import { useClock } from '../../store/clock';
 import type { HistoryEntry } from '../../store/history';
@@ -23,6 +24,7 @@ export function describeEntry(entry: HistoryEntry): string {
 
 export function HistoryEntryContent({ entry }: { entry: HistoryEntry }): ReactElement {
   useClock();
+  const isCompact = useIsCompact();
   const formatPrice = useMoneyFormatter(entry.currency);
   const tone = entry.verdict ? VERDICT_STYLES[entry.verdict].tone : 'neutral';
   const details = [entry.price && formatPrice(entry.price), formatRecentTime(entry.viewedAt)];
@@ -30,7 +32,7 @@ export function HistoryEntryContent({ entry }: { entry: HistoryEntry }): ReactEl
     <View style={styles.row}>
       <ProductImage imagePath={entry.imageUrl} size={48} />
       <View style={layout.fill}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={isCompact ? 2 : 1}>
           {entry.title}
         </Text>
         <Text variant="caption" color="textMuted">
@@ -43,7 +45,7 @@ export function HistoryEntryContent({ entry }: { entry: HistoryEntry }): ReactEl
               <Icon name="alert" size={13} color="warning" />
             </>
           )}
-          {details.map((detail) => detail && ` · ${detail}`)}
+          {details.map((detail) => detail && `\u00a0· ${detail}`)}
         </Text>
       </View>
       <ScoreRing score={entry.score} tone={tone} />

@@ -14,7 +14,10 @@ test.each([
     { dealLabel: 'AboveAverage', cheaperThanPercent: 0 },
     'It has rarely or never cost more in the past year.',
   ],
-  [{ dealLabel: 'GreatDeal', isUnchanged: true }, 'The price hasn’t changed in the past year.'],
+  [
+    { dealLabel: 'GreatDeal', isUnchanged: true },
+    'The price hasn’t changed in the past year, so this is its usual price.',
+  ],
 ])('describes %j as "%s"', (summary, expected) => {
   expect(describeDeal(buildProduct(), { historyStartDate: '2020-01-01', ...summary })).toBe(
     expected,

@@ -25,7 +25,10 @@ export function describePeriod(summary: PriceSummary): string {
 
 export function describeShortHistory(summary: PriceSummary): string | null {
   const startDate = getShortHistoryStart(summary);
-  return startDate && `Low and high since ${formatDate(startDate)}, when the history starts.`;
+  return (
+    startDate &&
+    `These cover only the days since ${formatDate(startDate)}, when the history starts.`
+  );
 }
 
 /** Why the product has no price that can be compared or tracked, or null if it has one. */
@@ -53,7 +56,7 @@ export function describeDeal(product: Product, summary: PriceSummary): string {
     return `We have ${days} of prices and need ${DEAL_LABEL_POINT_COUNT} to judge a deal. From now on we check it daily.`;
   }
   if (summary.isUnchanged) {
-    return `The price hasn’t changed ${describePeriod(summary)}.`;
+    return `The price hasn’t changed ${describePeriod(summary)}, so this is its usual price.`;
   }
   const period = describePeriod(summary);
   if (summary.cheaperThanPercent) {

@@ -1,5 +1,4 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import type { Report } from '../../api/types';
 import { LinkRow } from '../../components/Button';
@@ -18,7 +17,6 @@ const SPARKLINE_HEIGHT = 48;
 
 export function PriceCard({ report }: { report: Report }): ReactElement {
   const { product, priceSummary } = report;
-  const [sparklineWidth, setSparklineWidth] = useState(0);
   const discount = describeDiscount(priceSummary, useMoneyFormatter(product.currency));
   return (
     <Section title="Price">
@@ -26,16 +24,7 @@ export function PriceCard({ report }: { report: Report }): ReactElement {
         <CurrentPrice report={report} />
         {hasPriceStats(priceSummary) && (
           <>
-            <View
-              onLayout={({ nativeEvent }) => setSparklineWidth(nativeEvent.layout.width)}
-              style={styles.sparkline}
-            >
-              <Sparkline
-                points={priceSummary.sparkline}
-                width={sparklineWidth}
-                height={SPARKLINE_HEIGHT}
-              />
-            </View>
+            <Sparkline points={priceSummary.sparkline} height={SPARKLINE_HEIGHT} />
             <PriceStats summary={priceSummary} currency={product.currency} />
           </>
         )}
@@ -48,7 +37,3 @@ export function PriceCard({ report }: { report: Report }): ReactElement {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  sparkline: { height: SPARKLINE_HEIGHT },
-});

@@ -44,6 +44,8 @@ export function RedFlags({ report }: { report: Report }): ReactElement {
   const unflaggedReviews = formatCount(report.reviewsAnalysed - report.flaggedCount, 'review');
   const [oneStarCount = 0, twoStarCount = 0] = report.evidence.starCounts;
   const criticalCount = oneStarCount + twoStarCount;
+  // The AI-like test runs on every English review of 15 words or more.
+  const hasEnglishText = report.evidence.testedCounts.aiText > 0;
   return (
     <Section title="Red flags">
       <RowGroup>
@@ -58,8 +60,12 @@ export function RedFlags({ report }: { report: Report }): ReactElement {
           <InfoRow
             icon="flag-outline"
             tone="neutral"
-            title={`None found in ${unflaggedReviews}`}
-            description="A problem shows here once 3 unflagged reviews in English report it."
+            title={hasEnglishText ? `None found in ${unflaggedReviews}` : 'Too little to go on'}
+            description={
+              hasEnglishText
+                ? 'A problem shows here once 3 unflagged reviews in English report it.'
+                : 'We look for problems in English reviews only. These are very short or in another language.'
+            }
           />
         )}
         {report.redFlags.length === 0 && criticalCount > 0 && (

@@ -1,15 +1,19 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { Product } from '../../api/types';
+import type { Report } from '../../api/types';
+import { Badge } from '../../components/Badge';
 import { layout } from '../../components/layout';
 import { ProductImage } from '../../components/ProductImage';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatAge } from '../../lib/dates';
 import { useMoneyFormatter } from '../../store/useMoneyFormatter';
+import { DEAL_BADGES } from './labels';
 
-export function ReportHeader({ product }: { product: Product }): ReactElement {
+export function ReportHeader({ report }: { report: Report }): ReactElement {
+  const { product } = report;
+  const { dealLabel } = report.priceSummary;
   const formatPrice = useMoneyFormatter(product.currency);
   const [isTitleExpanded, setIsTitleExpanded] = useState(false);
   const price = product.currentPrice && formatPrice(product.currentPrice);
@@ -30,10 +34,11 @@ export function ReportHeader({ product }: { product: Product }): ReactElement {
         <Text variant="label" numberOfLines={isTitleExpanded ? undefined : 2}>
           {product.title}
         </Text>
-        <View style={layout.baselineRow}>
+        <View style={[layout.wrappingRow, styles.priceRow]}>
           <Text variant="title" color={price ? 'text' : 'textMuted'}>
             {price ?? 'No price'}
           </Text>
+          {dealLabel !== 'NotEnoughData' && <Badge {...DEAL_BADGES[dealLabel]} />}
           <Text variant="caption" color="textMuted" style={layout.shrink}>
             {details.filter(Boolean).join(' · ')}
           </Text>
@@ -42,3 +47,7 @@ export function ReportHeader({ product }: { product: Product }): ReactElement {
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  priceRow: { rowGap: 2 },
+});

@@ -9,6 +9,7 @@ import { StackHeader } from '../../components/Header';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Screen, ScrollContent } from '../../components/Screen';
+import { useIsCompact } from '../../components/useIsCompact';
 import { isSameProduct, pickProductKey } from '../../lib/productKey';
 import { openAboveTabs, type ScreenProps } from '../../navigation/routes';
 import { useClock } from '../../store/clock';
@@ -65,6 +66,7 @@ function ReportView({
   const { openInStorefront, shareReport } = useReportActions(report);
   const refresh = useRunAnalysis();
   const now = useClock();
+  const isCompact = useIsCompact();
   const [isAlertSheetOpen, setIsAlertSheetOpen] = useState(false);
   const openAlertSheet = (): void => setIsAlertSheetOpen(true);
   useEffect(() => recordView(report), [report]);
@@ -78,11 +80,16 @@ function ReportView({
     refresh.mutate({ url: product.url, refresh: true }, { onSuccess: showSubstitute });
   const refreshNotice = isOnline ? describeRefresh(report, refresh, now) : null;
   const ageNotice = refreshNotice ? null : describeAge(report, isOnline, startRefresh);
+  const storefrontAction = {
+    icon: 'open-in-new',
+    label: 'Open in store',
+    onPress: openInStorefront,
+  } as const;
 
   return (
     <Screen
       header={
-        <StackHeader title={TITLE}>
+        <StackHeader title={isCompact ? 'Report' : TITLE}>
           <IconButton
             label="Refresh"
             icon="refresh"
@@ -96,18 +103,20 @@ function ReportView({
       footer={
         <>
           <AlertButton product={product} alert={alert} onPress={openAlertSheet} />
-          <Button
-            variant="outline"
-            icon="open-in-new"
-            label="Open in store"
-            onPress={openInStorefront}
-            style={layout.grow}
-          />
+          {isCompact ? (
+            <IconButton color="primary" {...storefrontAction} />
+          ) : (
+            <Button
+              variant={product.offerStatus === 'new' ? 'outline' : 'accent'}
+              style={layout.grow}
+              {...storefrontAction}
+            />
+          )}
         </>
       }
     >
       <ScrollContent>
-        <ReportHeader product={product} />
+        <ReportHeader report={report} />
         {ageNotice && <Notice {...ageNotice} />}
         {isSubstitute && (
           <Notice

@@ -13,7 +13,12 @@ import { openReviews } from '../../navigation/routes';
 import { tones } from '../../theme/colors';
 import { useColors } from '../../theme/ThemeContext';
 import { radii } from '../../theme/tokens';
-import { describeSample, describeTestCoverage } from './describeScore';
+import {
+  describeFlagOverlap,
+  describeSample,
+  describeTestCoverage,
+  sumFlagCounts,
+} from './describeScore';
 import { FLAG_BADGES, FLAGS } from './labels';
 import { VolumeTimeline } from './VolumeTimeline';
 
@@ -47,7 +52,7 @@ function FlagShareBar({ report }: { report: Report }): ReactElement {
   const colors = useColors();
   const { reviewsAnalysed, flaggedCount, flagCounts } = report;
   // A review can have several flags, so the flags divide the flagged share between them.
-  const totalFlagCount = FLAGS.reduce((sum, flag) => sum + flagCounts[flag], 0);
+  const totalFlagCount = sumFlagCounts(flagCounts);
   const segments = [
     { weight: reviewsAnalysed - flaggedCount, color: colors.primary },
     ...FLAGS.map((flag) => ({
@@ -81,22 +86,29 @@ function FlagCount({ flag, report }: { flag: Flag; report: Report }): ReactEleme
 
 export function ReviewBreakdown({ report }: { report: Report }): ReactElement {
   const { reviewsAnalysed, flaggedCount, evidence } = report;
-  const footnote = [describeTestCoverage(report), describeSample(report)].join(' ').trim();
+  const footnote = [
+    describeFlagOverlap(report),
+    describeTestCoverage(report),
+    describeSample(report),
+  ]
+    .filter(Boolean)
+    .join(' ');
+  const hasFlags = flaggedCount > 0;
   const hasTimeline =
     evidence.bursts.length > 0 ||
     (reviewsAnalysed >= MIN_TIMELINE_REVIEW_COUNT && evidence.volume.buckets.length > 1);
   return (
     <Card>
       <View style={layout.row}>
-        <Rating label="Shown rating" rating={report.product.shownRating} isMuted />
-        <Icon name="arrow-right" />
+        <Rating label="Shown rating" rating={report.product.shownRating} isMuted={hasFlags} />
+        {hasFlags && <Icon name="arrow-right" />}
         <View style={styles.ratingGap} />
         <Rating label="Adjusted rating" rating={report.adjustedRating} />
       </View>
       <FlagShareBar report={report} />
       <Text variant="caption" color="textMuted">
         <Text variant="captionStrong">{formatPercent(flaggedCount, reviewsAnalysed)} flagged</Text>
-        {` · ${formatInteger(flaggedCount)} of ${formatCount(reviewsAnalysed, 'review')} analysed`}
+        {` · ${hasFlags ? formatInteger(flaggedCount) : 'none'} of the ${formatCount(reviewsAnalysed, 'review')} we analysed`}
       </Text>
       <View style={layout.wrappingRow}>
         {FLAGS.map((flag) => (
@@ -108,6 +120,12 @@ export function ReviewBreakdown({ report }: { report: Report }): ReactElement {
         <Text variant="footnote" color="textMuted">
           {footnote}
         </Text>
+      )}
+      {hasFlags && (
+        <LinkRow
+          label="See why they were flagged"
+          onPress={() => openReviews(report, { onlyFlagged: true })}
+        />
       )}
       <LinkRow label="View reviews" onPress={() => openReviews(report)} />
     </Card>

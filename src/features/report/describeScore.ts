@@ -15,17 +15,26 @@ function isPartialSample(report: Report): boolean {
   return report.product.reviewCount > report.reviewsAnalysed;
 }
 
-function describeFinding({ note, flaggedCount, evidence }: Report): string {
+function describeFinding({ note, verdict, flaggedCount, evidence }: Report): string {
   if (note === 'limitedReviews') {
     return 'Under 10 reviews is too few for a firm verdict, whatever the score.';
   }
   if (evidence.warnings.includes('highFlaggedShare')) {
-    return 'Many reviews look suspect.';
+    const isFavorable = verdict === 'Recommended' || verdict === 'Solid';
+    return isFavorable
+      ? 'The score holds up, but a large share of the reviews look suspect.'
+      : 'Many reviews look suspect.';
   }
-  if (FLAGS.every((flag) => evidence.testedCounts[flag] === 0)) {
+  const skippedTestCount = FLAGS.filter((flag) => evidence.testedCounts[flag] === 0).length;
+  if (skippedTestCount === FLAGS.length) {
     return 'These reviews gave our tests too little to work with.';
   }
-  return flaggedCount === 0 ? 'No review looks suspect.' : 'Most reviews look genuine.';
+  if (flaggedCount > 0) {
+    return 'Most reviews look genuine.';
+  }
+  return skippedTestCount > 0
+    ? 'No review looks suspect in the tests we could run.'
+    : 'No review looks suspect.';
 }
 
 /** The finding, the coverage and the likely range, shown under the verdict. */
@@ -67,7 +76,7 @@ function listWarningsOfKind(kind: Evidence['warnings'][number], report: Report):
     case 'highFlaggedShare': {
       const share = formatPercent(report.flaggedCount, report.reviewsAnalysed);
       const message = `${share} of the reviews are flagged`;
-      return [{ message, tone: 'warning', reviewFilter: { hideFlagged: false } }];
+      return [{ message, tone: 'warning', reviewFilter: { onlyFlagged: true } }];
     }
   }
 }
@@ -140,7 +149,9 @@ export function describeTestCoverage({ evidence, reviewsAnalysed }: Report): str
       return `${requirement}.`;
     }
     const isMinority = testedCount < reviewsAnalysed / 2;
-    return isMinority ? `${requirement}, so it read only ${formatInteger(testedCount)}.` : [];
+    return isMinority
+      ? `${requirement}, so it covered ${formatInteger(testedCount)} of the ${formatInteger(reviewsAnalysed)}.`
+      : [];
   }).join(' ');
 }
 
@@ -150,10 +161,16 @@ export function describeSample(report: Report): string {
     return '';
   }
   if (report.flaggedCount === 0) {
-    return 'The adjusted rating is the plain average of the reviews we could read, so any gap comes from sampling.';
+    return 'We removed no review. Our rating averages the ones we could read, and Amazon’s covers every rating.';
   }
-  return (
-    `The reviews we could read average ${sampleRating.toFixed(1)} before any are left out, ` +
-    'so a gap between the two ratings comes partly from sampling.'
-  );
+  return `With the flagged ones, the reviews we could read average ${sampleRating.toFixed(1)} stars.`;
+}
+
+/** Explains flag counts that add up to more than the flagged reviews. */
+export function describeFlagOverlap({ flagCounts, flaggedCount }: Report): string {
+  return sumFlagCounts(flagCounts) > flaggedCount ? 'Some reviews have more than one flag.' : '';
+}
+
+export function sumFlagCounts(flagCounts: Report['flagCounts']): number {
+  return FLAGS.reduce((sum, flag) => sum + flagCounts[flag], 0);
 }

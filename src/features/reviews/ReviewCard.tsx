@@ -17,10 +17,13 @@ import { FLAG_BADGES } from '../report/labels';
 import { getExcerpt } from './getExcerpt';
 
 const COLLAPSED_LINE_COUNT = 3;
+/** A text up to this length is always shown whole. */
+const MAX_UNCOLLAPSED_LENGTH = 160;
 
 export const ReviewCard = memo(function ReviewCard({ review }: { review: Review }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const { text, matchedRange: range } = review;
+  const isCollapsed = !isExpanded && text.length > MAX_UNCOLLAPSED_LENGTH;
   const details = [
     review.verifiedPurchase && 'Verified purchase',
     review.helpfulVotes > 0 && `${formatInteger(review.helpfulVotes)} found this helpful`,
@@ -38,8 +41,13 @@ export const ReviewCard = memo(function ReviewCard({ review }: { review: Review 
         <View>
           {review.title !== '' && <Text variant="bodyStrong">{review.title}</Text>}
           {text !== '' && (
-            <Text numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
-              <HighlightedText {...(isExpanded ? { text, range } : getExcerpt(text, range))} />
+            <Text numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>
+              <HighlightedText {...(isCollapsed ? getExcerpt(text, range) : { text, range })} />
+            </Text>
+          )}
+          {isCollapsed && (
+            <Text variant="bodyStrong" color="primary">
+              Read more
             </Text>
           )}
         </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ReviewFilter } from '../../api/reviews';
@@ -23,6 +23,31 @@ function describeFlaggedReviews(flaggedCount: number, hideFlagged: boolean): str
   return `${formatCount(flaggedCount, 'flagged review')} ${hideFlagged ? 'hidden' : 'showing'}`;
 }
 
+/** The heading of a list that shows one kind of review, or null for any other list. */
+function describeSubset(
+  report: Report,
+  filter: ReviewFilter,
+): ComponentProps<typeof InfoRow> | null {
+  if (filter.topic) {
+    const redFlag = report.redFlags.find(({ topic }) => topic === filter.topic);
+    return {
+      icon: TOPIC_ICONS[filter.topic],
+      tone: redFlag?.severity === 'high' ? 'danger' : 'warning',
+      title: redFlag?.title ?? 'One problem',
+      description: 'Unflagged reviews that report it',
+    };
+  }
+  if (filter.onlyFlagged) {
+    return {
+      icon: 'flag-outline',
+      tone: 'warning',
+      title: 'Flagged reviews',
+      description: 'A flag is a doubt, not proof',
+    };
+  }
+  return null;
+}
+
 interface ReviewFiltersProps {
   report: Report;
   filter: ReviewFilter;
@@ -30,20 +55,17 @@ interface ReviewFiltersProps {
 }
 
 export function ReviewFilters({ report, filter, onChange }: ReviewFiltersProps): ReactElement {
-  const redFlag = report.redFlags.find(({ topic }) => topic === filter.topic);
+  const subset = describeSubset(report, filter);
+  const showAll = (): void =>
+    onChange({ sort: filter.sort, hideFlagged: filter.hideFlagged && !filter.onlyFlagged });
   return (
     <View>
-      {filter.topic ? (
+      {subset ? (
         <View style={layout.row}>
           <View style={layout.fill}>
-            <InfoRow
-              icon={TOPIC_ICONS[filter.topic]}
-              tone={redFlag?.severity === 'high' ? 'danger' : 'warning'}
-              title={redFlag?.title ?? 'One problem'}
-              description="Unflagged reviews that report it"
-            />
+            <InfoRow {...subset} />
           </View>
-          <TextButton label="Show all" onPress={() => onChange({ ...filter, topic: undefined })} />
+          <TextButton label="Show all" onPress={showAll} />
         </View>
       ) : (
         <SwitchRow

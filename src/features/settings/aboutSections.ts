@@ -76,23 +76,23 @@ export const ABOUT_SECTIONS: { title: string; rows: AboutRow[] }[] = [
         title: 'AI text missed',
         figure: '33%',
         description:
-          'Of AI-written product reviews in our test. It misses more in unfamiliar styles.',
+          'In our test, 1 in 3 AI-written product reviews got past us. Unfamiliar styles get past more often.',
       },
       {
         title: 'Copies missed',
         figure: '3%',
-        description: 'Of copies that we planted with a tenth of their words changed.',
+        description: 'In our test, 3 in 100 lightly reworded copies got past us.',
       },
       {
         title: 'Bursts missed',
         figure: '<1%',
-        description: 'Of reviews that we planted in two-day campaigns of ten.',
+        description: 'In our test, almost no review from a simulated two-day campaign got past us.',
       },
       {
         title: 'Problem reports misread',
         figure: '14%',
         description:
-          'On sentences new to it, when first tested. It also missed 1 in 4. A red flag needs 3 reviews, and you can read each one.',
+          'In our test, 1 in 7 sentences that we read as a problem was not one, and we missed 1 in 4 real ones. A red flag needs 3 reviews, and you can read each one.',
       },
     ],
   },

@@ -58,10 +58,10 @@ impl Findings {
 }
 
 fn describe_ai_text(probability: f64) -> Option<String> {
-    // The classifier is never certain, so the reason never says 100%.
+    // The classifier is never certain, so the reason never gives 100.
     let percent = (probability * 100.0).round().min(99.0);
     (probability >= AI_TEXT_THRESHOLD)
-        .then(|| format!("Reads like AI-written text ({percent}% likely)."))
+        .then(|| format!("Reads like AI-written text (a score of {percent} out of 100)."))
 }
 
 fn describe_burst(

@@ -25,6 +25,7 @@ pub enum ReviewSort {
 #[derive(Clone, Copy)]
 pub enum ReviewFilter {
     All,
+    Flagged,
     Unflagged,
     /// The unflagged reviews that report the topic: those behind its red flag.
     Topic(Topic),
@@ -34,6 +35,7 @@ pub enum ReviewFilter {
 pub fn build_list_key(filter: ReviewFilter, sort: ReviewSort) -> String {
     let filter_name = match filter {
         ReviewFilter::All => "all",
+        ReviewFilter::Flagged => "flagged",
         ReviewFilter::Unflagged => "unflagged",
         ReviewFilter::Topic(topic) => get_variant_name(&topic),
     };
@@ -79,7 +81,11 @@ pub fn build_review_lists(
     let mut reviews: Vec<AssessedReview> = std::iter::zip(reviews, assessments)
         .filter(|(_, assessment)| !assessment.is_duplicate)
         .collect();
-    let mut filters = vec![ReviewFilter::All, ReviewFilter::Unflagged];
+    let mut filters = vec![
+        ReviewFilter::All,
+        ReviewFilter::Flagged,
+        ReviewFilter::Unflagged,
+    ];
     filters.extend(Topic::ALL.map(ReviewFilter::Topic));
 
     let mut pages = Vec::new();
@@ -136,14 +142,16 @@ fn format_array_literal(ids: &[i64]) -> String {
 /// Returns `None` if `filter` excludes the review.
 fn build_entry((review, assessment): &AssessedReview, filter: ReviewFilter) -> Option<PageEntry> {
     let topics = &assessment.topics;
+    let is_flagged = !assessment.flags.is_empty();
     let matched_range = match filter {
         ReviewFilter::All => None,
-        _ if !assessment.flags.is_empty() => return None,
-        ReviewFilter::Unflagged => None,
-        ReviewFilter::Topic(topic) => {
+        ReviewFilter::Flagged if is_flagged => None,
+        ReviewFilter::Unflagged if !is_flagged => None,
+        ReviewFilter::Topic(topic) if !is_flagged => {
             let mention = topics.iter().find(|mention| mention.topic == topic)?;
             mention.matched_range
         }
+        _ => return None,
     };
     Some(PageEntry {
         helpful_votes: review.helpful_votes,

@@ -52,7 +52,7 @@ impl Topic {
     pub fn title(self) -> &'static str {
         match self {
             Self::Safety => "Safety concerns",
-            Self::Counterfeit => "May not be genuine",
+            Self::Counterfeit => "Possibly counterfeit",
             Self::StoppedWorking => "Stopped working",
             Self::ArrivedDamaged => "Arrived damaged",
             Self::MissingParts => "Missing parts",

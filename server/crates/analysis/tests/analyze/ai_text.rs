@@ -20,7 +20,7 @@ fn flags_polished_assistant_prose_with_its_probability() {
     assert_eq!(result.reviews[0].flags, [Flag::AiText]);
     assert_eq!(
         get_reason(&result, 0),
-        "Reads like AI-written text (99% likely)."
+        "Reads like AI-written text (a score of 99 out of 100)."
     );
 }
 

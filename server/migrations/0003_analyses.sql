@@ -37,6 +37,20 @@ CREATE INDEX analyses_ready_by_requested_product
 CREATE INDEX analyses_ready_by_product
     ON analyses (marketplace, product_id, completed_at DESC) WHERE status = 'ready';
 
+-- What a page shows of a review's row. ReviewRow has the same fields in the same order.
+CREATE TYPE review_row AS (
+    id bigint, stars smallint, date date, title text, text text, verified_purchase boolean
+);
+
+CREATE FUNCTION read_review_rows(review_ids bigint[]) RETURNS review_row[]
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN ARRAY(
+        SELECT (id, stars, date, title, text, verified_purchase)::review_row FROM reviews
+        WHERE id = ANY (review_ids));
+END
+$$;
+
 -- Every page of every review list of an analysis, written once with the result. Reading a page
 -- costs the same at any depth and review count, and later reviews cannot shift it.
 CREATE TABLE review_pages (
@@ -49,5 +63,11 @@ CREATE TABLE review_pages (
     review_ids  bigint[] NOT NULL,
     -- Parallel to review_ids: each review's votes, flags and topics.
     entries     json NOT NULL,
+    -- A copy of the reviews, in the first page of the default list only. Every visit opens that
+    -- page, and reading one value takes a third of the time of 50 index lookups.
+    review_rows review_row[],
     PRIMARY KEY (analysis_id, list_key, page_index)
 );
+
+-- Decompression would take back much of that gain.
+ALTER TABLE review_pages ALTER review_rows SET STORAGE EXTERNAL;

@@ -169,8 +169,10 @@ pub async fn store_review_lists(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO review_pages (
-             analysis_id, list_key, page_index, total_count, review_ids, entries)
-         SELECT $1, list_key, page_index, total_count, review_ids::bigint[], entries::json
+             analysis_id, list_key, page_index, total_count, review_ids, entries, review_rows)
+         SELECT $1, list_key, page_index, total_count, review_ids::bigint[], entries::json,
+             CASE WHEN list_key = $7 AND page_index = 0
+                  THEN read_review_rows(review_ids::bigint[]) END
          FROM unnest($2::text[], $3::integer[], $4::integer[], $5::text[], $6::text[])
              AS page (list_key, page_index, total_count, review_ids, entries)",
         analysis_id,
@@ -179,6 +181,7 @@ pub async fn store_review_lists(
         &collect_column(pages, |page| page.total_count),
         &collect_column(pages, |page| page.review_ids_literal.as_str()) as &[&str],
         &collect_column(pages, |page| page.entries_json.as_str()) as &[&str],
+        build_list_key(ReviewFilter::Unflagged, ReviewSort::default()),
     )
     .execute(&mut **transaction)
     .await?;

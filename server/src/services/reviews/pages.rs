@@ -48,8 +48,17 @@ pub struct ReviewPage {
     next_cursor: Option<String>,
 }
 
-/// A review's ID, stars, date, title, text and whether the purchase was verified.
-type ReviewRow = (i64, i16, NaiveDate, String, String, bool);
+/// The fields are decoded by position.
+#[derive(Debug, sqlx::Type)]
+#[sqlx(type_name = "review_row")]
+struct ReviewRow {
+    id: i64,
+    stars: i16,
+    date: NaiveDate,
+    title: String,
+    text: String,
+    verified_purchase: bool,
+}
 
 /// The key of a page. It names the analysis, so paging is not disturbed by a newer one.
 #[derive(Clone, Copy)]
@@ -95,8 +104,7 @@ pub async fn read_review_page(
     let page = sqlx::query!(
         r#"SELECT analysis.id, total_count AS "total_count?",
                entries AS "entries?: Json<Vec<PageEntry>>", review_ids AS "review_ids?",
-               ARRAY(SELECT (id, stars, date, title, text, verified_purchase) FROM reviews
-                     WHERE id = ANY (review_ids)) AS "rows!: Vec<ReviewRow>",
+               coalesce(review_rows, read_review_rows(review_ids)) AS "rows!: Vec<ReviewRow>",
                (SELECT last_seen_date = current_date FROM devices WHERE id = $6) AS was_seen_today
            FROM (SELECT id FROM analyses
                  WHERE marketplace = $1 AND product_id = $2 AND status = 'ready'
@@ -140,17 +148,17 @@ fn build_reviews(
     entries: Vec<PageEntry>,
     rows: Vec<ReviewRow>,
 ) -> Vec<Review> {
-    let mut rows_by_id: HashMap<_, _> = rows.into_iter().map(|row| (row.0, row)).collect();
+    let mut rows_by_id: HashMap<_, _> = rows.into_iter().map(|row| (row.id, row)).collect();
     let reviews = std::iter::zip(review_ids, entries).filter_map(|(id, entry)| {
-        let (_, stars, date, title, text, verified_purchase) = rows_by_id.remove(&id)?;
+        let row = rows_by_id.remove(&id)?;
         Some(Review {
             id: id.to_string(),
-            stars,
-            date,
-            title,
-            text,
+            stars: row.stars,
+            date: row.date,
+            title: row.title,
+            text: row.text,
             helpful_votes: entry.helpful_votes,
-            verified_purchase,
+            verified_purchase: row.verified_purchase,
             flags: entry.flags,
             flag_reason: entry.flag_reason,
             topics: entry.topics,

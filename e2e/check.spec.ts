@@ -22,7 +22,7 @@ test('a shared short link leads to the report of its product', async ({ phone })
 test('a newly seen product gets a report from its page alone', async ({ phone }) => {
   await phone.openReport(LAMP);
 
-  await expect(phone.getText(/ of 10 reviews analysed$/)).toBeVisible();
+  await expect(phone.getText(/ of the 10 reviews we analysed$/)).toBeVisible();
   await expect(phone.getText('Not enough data')).toBeVisible();
 });
 
@@ -35,8 +35,8 @@ test('a page whose reviews need a sign-in shows the store’s summary', async ({
 
 test('the review counts match the report with and without flagged reviews', async ({ phone }) => {
   await phone.openReport(POWER_BANK);
-  const breakdown = await phone.getText(/ reviews analysed$/).innerText();
-  const [flaggedCount, totalCount] = /(\d+) of (\d+)/.exec(breakdown).slice(1).map(Number);
+  const breakdown = await phone.getText(/ reviews we analysed$/).innerText();
+  const [flaggedCount, totalCount] = /(\d+) of the (\d+)/.exec(breakdown).slice(1).map(Number);
 
   await phone.getButton(/^View reviews/).tap();
   await expect(phone.getText(`${totalCount - flaggedCount} shown`)).toBeVisible();

@@ -10,8 +10,7 @@ async function trackProductAndOpenTab(phone, product, name) {
 }
 
 async function openFromReport(phone, product, buttonName, expectedText) {
-  await phone.openReport(product);
-  await phone.getButton(buttonName).tap();
+  await phone.openReportAndTap(product, buttonName);
   await expect(phone.getText(expectedText)).toBeVisible();
 }
 

@@ -14,13 +14,11 @@ import { ALERT_PATH, failResponse, holdResponse, PRICES_PATH } from './responses
 const KEYBOARD_HEIGHT = 300;
 
 async function openPrices(phone, product = HEADPHONES) {
-  await phone.openReport(product);
-  await phone.getButton(/^Price history/).tap();
+  await phone.openReportAndTap(product, /^Price history/);
 }
 
 async function openAlertSheet(phone, product = HEADPHONES) {
-  await phone.openReport(product);
-  await phone.getButton('Track price').tap();
+  await phone.openReportAndTap(product, 'Track price');
 }
 
 captureState('prices-loading', async (phone) => {

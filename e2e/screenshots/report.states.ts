@@ -36,14 +36,9 @@ for (const [name, product] of Object.entries(REPORTS)) {
   captureState(`report-${name}`, (phone) => phone.openReport(product), { isFullLength: true });
 }
 
-async function openReportAndPress(phone, buttonName, product = HEADPHONES) {
-  await phone.openReport(product);
-  await phone.getButton(buttonName).tap();
-}
-
 captureState('report-top', (phone) => phone.openReport(HEADPHONES));
 
-captureState('report-score-explained', (phone) => openReportAndPress(phone, /^Why/));
+captureState('report-score-explained', (phone) => phone.openReportAndTap(HEADPHONES, /^Why/));
 
 captureState('report-different-product', (phone) =>
   phone.openReport({ ...RETIRED_VARIANT, title: RETIRED_VARIANT.servedProduct.title }),
@@ -87,7 +82,7 @@ captureState('report-offline', async (phone) => {
 });
 
 async function openReviews(phone, product = HEADPHONES) {
-  await openReportAndPress(phone, /^View reviews/, product);
+  await phone.openReportAndTap(product, /^View reviews/);
 }
 
 captureState('reviews-loading', async (phone) => {
@@ -117,9 +112,11 @@ captureState('reviews-expanded', async (phone) => {
   await phone.getText('Read more').tap();
 });
 
-captureState('reviews-only-flagged', (phone) => openReportAndPress(phone, /reviews are flagged/));
+captureState('reviews-only-flagged', (phone) =>
+  phone.openReportAndTap(HEADPHONES, /reviews are flagged/),
+);
 
-captureState('reviews-topic', (phone) => openReportAndPress(phone, /reported in/));
+captureState('reviews-topic', (phone) => phone.openReportAndTap(HEADPHONES, /reported in/));
 
 captureState('reviews-next-page', async (phone) => {
   await holdResponse(phone, /cursor=/);

@@ -48,6 +48,11 @@ export class Phone {
     await expect(this.getButton('Share report')).toBeVisible();
   }
 
+  async openReportAndTap(product, buttonName: string | RegExp) {
+    await this.openReport(product);
+    await this.getButton(buttonName).tap();
+  }
+
   async saveAlert(target: string) {
     await this.getButton('Track price').tap();
     await this.getByRole('textbox', 'Target price').fill(target);

@@ -10,12 +10,6 @@ export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   compactRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   wrappingRow: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: spacing.sm },
-  baselineRow: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-  },
   spreadRow: {
     flexDirection: 'row',
     alignItems: 'center',

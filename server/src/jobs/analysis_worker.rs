@@ -114,9 +114,9 @@ async fn maintain_lease(state: &AppState, claim: &Claim) {
 /// Returns `None` for a transient error; the lease then expires.
 fn classify_error(error: &CheckError) -> Option<AnalysisError> {
     match error {
-        CheckError::Storefront(StorefrontError::Fetch(
-            FetchError::NotFound | FetchError::UnsupportedTarget,
-        )) => Some(AnalysisError::ProductUnavailable),
+        CheckError::Storefront(StorefrontError::Fetch(error)) if error.is_product_missing() => {
+            Some(AnalysisError::ProductUnavailable)
+        }
         CheckError::Storefront(
             StorefrontError::Paused
             | StorefrontError::Fetch(FetchError::Blocked(_) | FetchError::DisallowedByRobots),

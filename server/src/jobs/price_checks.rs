@@ -5,7 +5,7 @@ use std::time::Duration;
 use futures_util::future::try_join_all;
 use futures_util::stream::{self, BoxStream, StreamExt};
 use sqlx::PgPool;
-use storefront::{FetchError, Marketplace, ProductKey};
+use storefront::{Marketplace, ProductKey};
 use tokio::time::Instant;
 
 use crate::database::apply_timeout;
@@ -103,7 +103,7 @@ async fn check_product(
             schedule_next_check(&mut transaction, key).await?;
             transaction.commit().await?;
         }
-        Err(StorefrontError::Fetch(FetchError::NotFound | FetchError::UnsupportedTarget)) => {
+        Err(StorefrontError::Fetch(error)) if error.is_product_missing() => {
             store_missing_product(pool, key).await?;
         }
         Err(error) => return Err(error),

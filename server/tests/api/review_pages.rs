@@ -7,6 +7,15 @@ use crate::support::*;
 
 const COPIED_TEXT: &str = "This amazing kettle changed my mornings and I recommend it to everyone.";
 
+/// The first `copy_count` reviews have the same text.
+fn build_reviews_with_copies(review_count: u32, copy_count: usize) -> Vec<TestReview> {
+    let mut reviews = build_reviews(0..review_count);
+    for review in &mut reviews[..copy_count] {
+        review.text = COPIED_TEXT.into();
+    }
+    reviews
+}
+
 /// Imports the reviews and returns a new analysis of the kettle.
 async fn analyze_test_reviews(app: &TestApp, device: &ApiClient, reviews: &[TestReview]) -> Value {
     app.import_test_reviews(KETTLE, reviews).await;
@@ -28,10 +37,7 @@ async fn get_next_page(device: &ApiClient, page: &Value) -> Value {
 #[sqlx::test]
 async fn hides_flagged_reviews_by_default(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
-    let mut reviews = build_reviews(0..40);
-    for review in &mut reviews[..12] {
-        review.text = COPIED_TEXT.into();
-    }
+    let reviews = build_reviews_with_copies(40, 12);
     let analysis = analyze_test_reviews(&app, &device, &reviews).await;
 
     let hidden = get_reviews(&device, "").await;
@@ -49,10 +55,7 @@ async fn hides_flagged_reviews_by_default(pool: PgPool) {
 #[sqlx::test]
 async fn lists_only_the_flagged_reviews_on_request(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
-    let mut reviews = build_reviews(0..10);
-    for review in &mut reviews[..3] {
-        review.text = COPIED_TEXT.into();
-    }
+    let reviews = build_reviews_with_copies(10, 3);
     analyze_test_reviews(&app, &device, &reviews).await;
 
     let page = get_reviews(&device, "onlyFlagged=true&hideFlagged=true").await;

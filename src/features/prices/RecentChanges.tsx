@@ -43,5 +43,11 @@ export function RecentChanges({ points, currency }: RecentChangesProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { ...layout.baselineRow, columnGap: spacing.md, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    paddingVertical: spacing.md,
+  },
 });

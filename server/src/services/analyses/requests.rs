@@ -4,7 +4,7 @@ use std::time::Duration;
 
 use serde::{Deserialize, Serialize};
 use sqlx::types::Text;
-use sqlx::{PgExecutor, PgPool};
+use sqlx::{PgConnection, PgExecutor, PgPool};
 use storefront::{FetchError, Link, Marketplace, ProductId, ProductKey, ShortLink, parse_link};
 use tokio::time::Instant;
 use utoipa::ToSchema;
@@ -64,9 +64,7 @@ pub async fn request_analysis(
     let (key, is_counted) = match parse_link(&request.url).map_err(|_| ApiError::UnsupportedLink)? {
         Link::Product(key) => (key, false),
         Link::Short(link) => {
-            for &(counter, limit) in hourly_limits {
-                count_request(pool, counter, limit).await?;
-            }
+            count_check(&mut *pool.acquire().await?, hourly_limits).await?;
             (resolve_short_link(storefront, &link).await?, true)
         }
     };
@@ -89,14 +87,22 @@ pub async fn request_analysis(
         return Ok(reference);
     }
     if !is_counted {
-        for &(counter, limit) in hourly_limits {
-            count_request(&mut *transaction, counter, limit).await?;
-        }
+        count_check(&mut transaction, hourly_limits).await?;
     }
     let timeout = CHECK_TIMEOUT.saturating_sub(started_at.elapsed());
     let id = enqueue_analysis(&mut transaction, &key, timeout).await?;
     transaction.commit().await?;
     Ok(AnalysisReference::for_pending(id, &key))
+}
+
+async fn count_check(
+    connection: &mut PgConnection,
+    hourly_limits: &[(Counter, i32)],
+) -> ApiResult<()> {
+    for &(counter, limit) in hourly_limits {
+        count_request(&mut *connection, counter, limit).await?;
+    }
+    Ok(())
 }
 
 async fn resolve_short_link(storefront: &Storefront, link: &ShortLink) -> ApiResult<ProductKey> {

@@ -29,7 +29,7 @@ impl Outcome {
     pub fn from_result<T>(result: &Result<T, FetchError>) -> Self {
         match result {
             Ok(_) => Self::Ok,
-            Err(FetchError::NotFound | FetchError::UnsupportedTarget) => Self::NotFound,
+            Err(error) if error.is_product_missing() => Self::NotFound,
             Err(FetchError::Blocked(_) | FetchError::DisallowedByRobots) => Self::Blocked,
             Err(FetchError::Unreadable(UnreadableReason::Truncated)) => Self::Error,
             Err(FetchError::Unreadable(_) | FetchError::TooLarge { .. }) => Self::Unreadable,

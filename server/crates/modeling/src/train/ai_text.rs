@@ -14,7 +14,6 @@ use crate::rate::Rate;
 const PARAMETERS: Hyperparameters = Hyperparameters {
     loss_weight: 1.0,
     min_document_count: 5,
-    source_size_exponent: 0.0,
 };
 /// The bias is set so that this share of held-out human training reviews is flagged.
 const FALSE_FLAG_RATE: f64 = 0.0025;

@@ -31,8 +31,6 @@ pub struct Hyperparameters {
     pub loss_weight: f64,
     /// Rarer features are left out of the vocabulary.
     pub min_document_count: u32,
-    /// Within a class, a source's total weight is proportional to its size to this power.
-    pub source_size_exponent: f64,
 }
 
 pub fn fit_model(examples: &[&Example], parameters: &Hyperparameters) -> LinearModel {
@@ -41,7 +39,7 @@ pub fn fit_model(examples: &[&Example], parameters: &Hyperparameters) -> LinearM
         .iter()
         .map(|example| vocabulary.vectorize(&example.features))
         .collect();
-    let example_weights = compute_example_weights(examples, parameters.source_size_exponent);
+    let example_weights = compute_example_weights(examples);
     let dimensions = vectors
         .iter()
         .flatten()
@@ -125,24 +123,24 @@ fn build_vocabulary(examples: &[&Example], min_document_count: u32) -> Vocabular
     Vocabulary::new(&features)
 }
 
-/// Returns weights with mean 1 that give both classes the same total.
-fn compute_example_weights(examples: &[&Example], source_size_exponent: f64) -> Vec<f64> {
+/// Returns weights with mean 1 that give both classes the same total, and within a class each
+/// source the same total.
+fn compute_example_weights(examples: &[&Example]) -> Vec<f64> {
     let mut source_sizes: BTreeMap<(bool, &str), f64> = BTreeMap::new();
     for example in examples {
         *source_sizes
             .entry((example.is_positive_class, example.source))
             .or_default() += 1.0;
     }
-    let mut class_totals = [0.0; 2];
-    for (&(class, _), size) in &source_sizes {
-        class_totals[usize::from(class)] += size.powf(source_size_exponent);
+    let mut source_counts = [0.0; 2];
+    for &(class, _) in source_sizes.keys() {
+        source_counts[usize::from(class)] += 1.0;
     }
     examples
         .iter()
         .map(|example| {
             let size = source_sizes[&(example.is_positive_class, example.source)];
-            let source_share = size.powf(source_size_exponent)
-                / class_totals[usize::from(example.is_positive_class)];
+            let source_share = 1.0 / source_counts[usize::from(example.is_positive_class)];
             examples.len() as f64 / 2.0 * source_share / size
         })
         .collect()
@@ -157,7 +155,6 @@ mod tests {
     const PARAMETERS: Hyperparameters = Hyperparameters {
         loss_weight: 5.0,
         min_document_count: 1,
-        source_size_exponent: 0.0,
     };
 
     fn create_example(
@@ -198,17 +195,17 @@ mod tests {
 
     #[test]
     fn training_is_reproducible() {
-        let train = || {
+        let train_model = || {
             fit_model(&create_examples().each_ref(), &PARAMETERS)
                 .to_bytes()
                 .unwrap()
         };
-        assert_eq!(train(), train());
+        assert_eq!(train_model(), train_model());
     }
 
     #[test]
     fn example_weights_balance_classes_and_sources() {
-        let weights = compute_example_weights(&create_examples().each_ref(), 0.0);
+        let weights = compute_example_weights(&create_examples().each_ref());
         assert_eq!(weights, [0.5, 0.5, 1.0, 2.0]);
     }
 }

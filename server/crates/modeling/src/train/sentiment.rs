@@ -10,7 +10,6 @@ use crate::rate::compute_balanced_accuracy;
 const PARAMETERS: Hyperparameters = Hyperparameters {
     loss_weight: 0.3,
     min_document_count: 5,
-    source_size_exponent: 0.0,
 };
 const HUMAN_SOURCE: &str = "human";
 /// All machine text is one source, so that it weighs as much as the human text and no more.

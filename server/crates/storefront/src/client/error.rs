@@ -32,6 +32,11 @@ pub enum FetchError {
 }
 
 impl FetchError {
+    /// Whether the store has no product at the requested URL.
+    pub fn is_product_missing(&self) -> bool {
+        matches!(self, Self::NotFound | Self::UnsupportedTarget)
+    }
+
     /// Whether the same call can succeed a moment later. A block needs a pause, not a retry.
     pub fn is_retryable(&self) -> bool {
         matches!(

@@ -165,7 +165,7 @@ describe('the Watchlist', () => {
     expect(phone.server.listAlerts()).toEqual([]);
   });
 
-  test('keeps a deleted row away while the list cannot be loaded', async () => {
+  test('keeps a deleted row hidden while the list cannot be loaded', async () => {
     const phone = await launchWithAlert();
     await deleteRow(HEADPHONES);
     phone.override('GET /alerts', () => buildProblem(500, 'internal'));

@@ -4,7 +4,7 @@ import { deviceIdRecord } from '../src/store/device';
 import { openTab, pressControl } from './actions';
 import { TestPhone } from './TestPhone';
 
-test('a device that the server has forgotten registers again and retries', async () => {
+test('a device that the server has deleted registers again and retries', async () => {
   const phone = new TestPhone();
   await deviceIdRecord.write(phone.storage, '3f0c8a52-7d1e-4b6a-9c35-2e8f5a7b1d40');
   await phone.launch();

@@ -61,7 +61,7 @@ test('a notification for an alert that the user has just deleted is not shown', 
   expect(listShownNotifications(phone)).toEqual([]);
 });
 
-test('undoing the delete releases the withheld notification', async () => {
+test('undoing the delete shows the suppressed notification', async () => {
   const phone = await launchWithAlert();
   await deleteRow(HEADPHONES);
   await phone.postPrice(HEADPHONES.id, '39.99');
@@ -69,7 +69,7 @@ test('undoing the delete releases the withheld notification', async () => {
   expect(listShownNotifications(phone)).toHaveLength(1);
 });
 
-test('an unanswered banner is still there after a restart', async () => {
+test('an undismissed banner persists across a restart', async () => {
   const phone = await launchWithAlert();
   await phone.postPrice(HEADPHONES.id, '39.99');
   await phone.restart();

@@ -9,7 +9,7 @@ const MAX_BANNER_COUNT = 50;
 
 export const bannersRecord = defineRecord('banners', z.array(pushNotificationSchema));
 
-/** Foreground notifications that the user has not answered. The server will not repeat them. */
+/** Foreground notifications that the user has not opened or dismissed. They are not resent. */
 export const useBannerStore = create<{ banners: PushNotification[] }>(() => ({ banners: [] }));
 
 export function enqueueBanner(notification: PushNotification): void {

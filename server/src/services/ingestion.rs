@@ -84,7 +84,7 @@ pub async fn store_observation(
     if let Some(price) = observation.get_new_price() {
         let date = observation.requested_at.date_naive();
         store_observed_price(&mut *transaction, key, date, price).await?;
-        // A price that a later page has replaced is history, and no longer available to buy at.
+        // `price` is stale if a later page is already stored, so it triggers no alert.
         if is_latest {
             trigger_alerts(&mut transaction, key, price).await?;
         }

@@ -111,7 +111,7 @@ async fn a_new_analysis_wakes_the_worker_of_another_instance(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_slow_check_does_not_hold_up_the_next(pool: PgPool) {
+async fn a_slow_check_does_not_block_the_next(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
     let slow_response = build_html_response("").set_delay(Duration::from_secs(60));
     app.store.serve_product(LAMP, [slow_response]);

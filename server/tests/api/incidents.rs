@@ -165,7 +165,7 @@ async fn a_problem_that_returns_within_30_minutes_continues_its_incident(pool: P
 }
 
 #[sqlx::test]
-async fn both_mails_arrive_once_after_smtp_was_down_for_a_whole_incident(pool: PgPool) {
+async fn both_mails_arrive_once_after_smtp_was_unavailable_for_a_whole_incident(pool: PgPool) {
     let monitor = Monitor::start(pool.clone()).await;
     monitor.smtp.set_unavailable(true);
     monitor.advance_time("6 hours").await;

@@ -79,7 +79,7 @@ async fn a_failed_analysis_expires_and_supersedes_no_ready_one(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn keeps_each_products_latest_report_and_prices_for_good(pool: PgPool) {
+async fn keeps_each_products_latest_report_and_prices_indefinitely(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
     for product_id in [KETTLE, LAMP] {
         let page = TestPage::new(product_id, "50.00").with_reviews(build_reviews(0..3));

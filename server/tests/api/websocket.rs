@@ -86,7 +86,7 @@ async fn catches_up_on_what_happened_without_a_listener(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_client_that_does_not_read_holds_up_no_other_and_is_dropped(pool: PgPool) {
+async fn a_client_that_does_not_read_blocks_no_other_and_is_disconnected(pool: PgPool) {
     let (app, slow_device) = start_listening(pool).await;
     // About 20 MB of frames, far more than the socket buffers hold.
     app.execute_sql(

@@ -13,7 +13,7 @@ export function useAlertDeletionQueue(): void {
   const { mutate, isPending } = useSendDueDeletions();
   const platform = usePlatform();
 
-  // A queued deletion withholds its alert's notification, which is due if the alert is restored.
+  // A queued deletion suppresses its alert's notification, which is due if the alert is restored.
   useEffect(
     () =>
       useAlertDeletionStore.subscribe((state, previousState) => {

@@ -33,7 +33,7 @@ impl MockSmtpServer {
         Self { url, state }
     }
 
-    /// While it is down, the server closes each connection without a greeting.
+    /// While `is_unavailable` is true, the server closes each connection without a greeting.
     pub fn set_unavailable(&self, is_unavailable: bool) {
         self.state
             .is_unavailable

@@ -133,8 +133,8 @@ proptest! {
     }
 
     #[test]
-    fn huge_text_is_assessed_by_its_start(piece in generate_text(), ending in generate_text()) {
-        let start = format!("{piece} ").repeat(100_000 / (piece.len() + 1));
+    fn huge_text_is_assessed_by_its_start(segment in generate_text(), ending in generate_text()) {
+        let start = format!("{segment} ").repeat(100_000 / (segment.len() + 1));
         let analyze_text = |text: &str| run_analysis(vec![Review { title: text.to_owned(), ..create_review(3, 0, text) }]);
         prop_assert_eq!(analyze_text(&format!("{start}{ending}")), analyze_text(&start));
     }

@@ -65,7 +65,7 @@ fn title_counts_as_text() {
 
 #[test]
 fn generated_title_is_ignored() {
-    let predict =
+    let predict_with_title =
         |title| predict_positive_probability(title, "It is a kettle that boils the water").unwrap();
-    assert_eq!(predict("Five Stars"), predict(""));
+    assert_eq!(predict_with_title("Five Stars"), predict_with_title(""));
 }

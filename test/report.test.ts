@@ -80,6 +80,11 @@ test('reviews without English text get no all-clear on red flags', async () => {
   expect(screen.getByText('Too little to go on')).toBeOnTheScreen();
 });
 
+test('a partial sample is named as a cause of the gap between the ratings', async () => {
+  await launchWithReport();
+  expect(screen.getByText(/average \d\.\d stars\. They are only a sample/)).toBeOnTheScreen();
+});
+
 test('an inflated discount is compared with the history', async () => {
   await launchWithReport();
   expect(

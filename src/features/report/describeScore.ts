@@ -163,7 +163,7 @@ export function describeSample(report: Report): string {
   if (report.flaggedCount === 0) {
     return 'We removed no review. Our rating averages the ones we could read, and Amazon’s covers every rating.';
   }
-  return `With the flagged ones, the reviews we could read average ${sampleRating.toFixed(1)} stars.`;
+  return `With the flagged ones, the reviews we could read average ${sampleRating.toFixed(1)} stars. They are only a sample, which explains part of any gap between the ratings.`;
 }
 
 /** Explains flag counts that add up to more than the flagged reviews. */

@@ -4,7 +4,7 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 
 use super::extractors::{Json, MarketplaceQuery, ProductPath};
-use crate::services::alerts::{self, Alert};
+use crate::services::alerts::{self, Alert, DeletedAlert};
 use crate::services::devices::DeviceId;
 use crate::services::error::ApiResult;
 use crate::services::money::MoneyInput;
@@ -61,4 +61,24 @@ pub async fn delete_alert(
 ) -> ApiResult<StatusCode> {
     alerts::delete_alert(&state.pool, device_id, &key).await?;
     Ok(StatusCode::NO_CONTENT)
+}
+
+/// Undo the deletion of the product's alert.
+#[utoipa::path(
+    post, path = "/alerts/{productId}/restoration", request_body = DeletedAlert,
+    params(("productId" = String, Path, pattern = "^[A-Za-z0-9]{10}$"), MarketplaceQuery),
+    responses(
+        (status = 200, description = "The restored alert, or the existing one.", body = Alert),
+        (status = 404, description = "productUnavailable"),
+        (status = 409, description = "alertLimitReached"),
+    ),
+)]
+pub async fn restore_alert(
+    State(state): State<SharedState>,
+    device_id: DeviceId,
+    ProductPath(key): ProductPath,
+    Json(deleted_alert): Json<DeletedAlert>,
+) -> ApiResult<Json<Alert>> {
+    let alert = alerts::restore_alert(&state.pool, device_id, &key, &deleted_alert).await?;
+    Ok(Json(alert))
 }

@@ -45,6 +45,7 @@ fn build_documented_router() -> OpenApiRouter<SharedState> {
         .routes(routes!(products::list_prices))
         .routes(routes!(alerts::list_alerts))
         .routes(routes!(alerts::save_alert, alerts::delete_alert))
+        .routes(routes!(alerts::restore_alert))
         .routes(routes!(notifications::list_notifications))
         .routes(routes!(notifications::acknowledge_notification))
         .routes(routes!(websocket::open_socket))

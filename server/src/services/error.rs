@@ -21,8 +21,8 @@ pub enum ApiError {
     NotFound,
     #[error("the resource does not support this method")]
     MethodNotAllowed,
-    #[error("the device already has {limit} watching or paused alerts")]
-    AlertLimitReached { limit: i64 },
+    #[error("the device already has {limit} {statuses} alerts")]
+    AlertLimitReached { limit: i64, statuses: &'static str },
     #[error("the request body exceeds {limit} bytes")]
     BodyTooLarge { limit: usize },
     #[error("the request URL exceeds {limit} bytes")]

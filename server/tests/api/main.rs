@@ -1,5 +1,6 @@
 //! Tests of the HTTP API and the jobs. Each test has its own database, server and mock store.
 
+mod alert_restoration;
 mod alerts;
 mod analysis_queue;
 mod check_requests;

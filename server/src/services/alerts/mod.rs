@@ -1,6 +1,8 @@
 //! Price alerts. Saving arms an alert, an observed price at or below the target triggers it, and
 //! an armed alert is watching or paused according to its device's push token.
 
+mod restoration;
+
 use anyhow::Context;
 use chrono::{DateTime, Utc};
 use rust_decimal::Decimal;
@@ -18,7 +20,10 @@ use super::price_schedule::watch_product;
 use super::prices::PricePoint;
 use super::products::{Product, ProductRow, ProductWithPrices};
 
+pub use restoration::{DeletedAlert, restore_alert};
+
 const MAX_ARMED_ALERTS: i64 = 50;
+const ARMED_STATUSES: &str = "watching or paused";
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -53,14 +58,14 @@ pub async fn save_alert(
     key: &ProductKey,
     target_price: &MoneyInput,
 ) -> ApiResult<Alert> {
-    let target_price = target_price
-        .parse_amount(key.marketplace.currency())
-        .map_err(|error| ApiError::InvalidRequest(format!("targetPrice {error}")))?;
+    let target_price = parse_price("targetPrice", target_price, key)?;
 
     let mut transaction = pool.begin().await?;
     // Without this lock, simultaneous saves could all count 49 alerts.
     lock_device(&mut transaction, device_id).await?;
-    let current_price = lock_new_price(&mut transaction, key).await?;
+    let current_price = lock_product(&mut transaction, key)
+        .await?
+        .ok_or(ApiError::PriceUnavailable)?;
     if target_price <= Decimal::ZERO || target_price >= current_price {
         return Err(ApiError::TargetNotBelowPrice);
     }
@@ -83,6 +88,7 @@ pub async fn save_alert(
     .await?
     .ok_or(ApiError::AlertLimitReached {
         limit: MAX_ARMED_ALERTS,
+        statuses: ARMED_STATUSES,
     })?;
     watch_product(&mut *transaction, key).await?;
     announce_alert_changes(&mut *transaction, &[device_id.0]).await?;
@@ -144,11 +150,18 @@ pub async fn trigger_alerts(
     announce_alert_changes(&mut **transaction, &device_ids).await
 }
 
-/// The lock keeps a new price from being stored between the validation and the save.
-async fn lock_new_price(
+fn parse_price(field: &str, price: &MoneyInput, key: &ProductKey) -> ApiResult<Decimal> {
+    price
+        .parse_amount(key.marketplace.currency())
+        .map_err(|error| ApiError::InvalidRequest(format!("{field} {error}")))
+}
+
+/// Returns the price of the product's new offer, if it has one. The lock keeps another price from
+/// being stored before the alert is.
+async fn lock_product(
     transaction: &mut PgTransaction<'_>,
     key: &ProductKey,
-) -> ApiResult<Decimal> {
+) -> ApiResult<Option<Decimal>> {
     sqlx::query_scalar!(
         "SELECT CASE WHEN offer_status = 'new' THEN current_price END FROM products
          WHERE marketplace = $1 AND product_id = $2 FOR NO KEY UPDATE",
@@ -157,8 +170,7 @@ async fn lock_new_price(
     )
     .fetch_optional(&mut **transaction)
     .await?
-    .ok_or(ApiError::ProductUnavailable)?
-    .ok_or(ApiError::PriceUnavailable)
+    .ok_or(ApiError::ProductUnavailable)
 }
 
 async fn load_alerts(

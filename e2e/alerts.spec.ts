@@ -34,6 +34,22 @@ test('swiping deletes the alert on the server', async ({ phone }) => {
   await expect.poll(() => phone.fetchAlerts()).toEqual([]);
 });
 
+test('undo restores a triggered alert on the server', async ({ phone }) => {
+  await phone.trackProduct(HEADPHONES, '40');
+  await phone.getTab('Watchlist').tap();
+  await phone.postPrice(HEADPHONES, '39.99');
+  await expect(phone.getText('Triggered')).toBeVisible();
+  await phone.deleteRow(HEADPHONES);
+  await expect.poll(() => phone.fetchAlerts()).toEqual([]);
+
+  await phone.getButton('Undo').tap();
+
+  await expect(phone.getText('Triggered')).toBeVisible();
+  await expect
+    .poll(() => phone.fetchAlerts())
+    .toMatchObject([{ status: 'triggered', triggeredPrice: '39.99' }]);
+});
+
 test('a drop to 39.99 against a target of 40 notifies exactly once', async ({ phone }) => {
   await phone.trackProduct(HEADPHONES, '40');
   await phone.getTab('Watchlist').tap();

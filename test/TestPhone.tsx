@@ -93,6 +93,21 @@ export class TestPhone {
     return () => this.overrides.delete(prefix);
   }
 
+  /** Leaves the next request that matches `prefix` unanswered until the result is called. */
+  holdRequest(prefix, respond = (request) => this.server.fetch(request)) {
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    const removeOverride = this.override(prefix, async (request) => {
+      removeOverride();
+      await released;
+      return respond(request);
+    });
+    return async () => {
+      release();
+      await advanceTime();
+    };
+  }
+
   private async handleRequest(request) {
     const summary = `${request.method} ${new URL(request.url).pathname}`;
     this.requests.push(summary);

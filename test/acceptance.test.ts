@@ -13,7 +13,6 @@ import {
   revealAllRows,
   saveAlert,
   settleScreen,
-  UNDO_PERIOD_MS,
 } from './actions';
 import { advanceTime, launchPhone } from './TestPhone';
 
@@ -130,6 +129,5 @@ test('11. Delete: the row leaves the Watchlist and the server', async () => {
   const phone = await launchWithAlert();
   await deleteRow(HEADPHONES);
   expect(queryProductRow(HEADPHONES)).toBeNull();
-  await advanceTime(UNDO_PERIOD_MS);
   expect(phone.server.listAlerts()).toEqual([]);
 });

@@ -54,14 +54,24 @@ test('a notification whose acknowledgement failed is not shown again', async () 
   expect(listShownNotifications(phone)).toHaveLength(1);
 });
 
-test('a notification for an alert that the user has just deleted is not shown', async () => {
+test('a notification for an alert whose deletion is unconfirmed is not shown', async () => {
   const phone = await launchWithAlert();
+  phone.holdRequest('DELETE /alerts');
   await deleteRow(HEADPHONES);
   await phone.postPrice(HEADPHONES.id, '39.99');
   expect(listShownNotifications(phone)).toEqual([]);
 });
 
-test('undoing the delete shows the suppressed notification', async () => {
+test('a failed deletion shows the suppressed notification', async () => {
+  const phone = await launchWithAlert();
+  const releaseRequest = phone.holdRequest('DELETE /alerts', () => buildProblem(500, 'internal'));
+  await deleteRow(HEADPHONES);
+  await phone.postPrice(HEADPHONES.id, '39.99');
+  await releaseRequest();
+  expect(listShownNotifications(phone)).toHaveLength(1);
+});
+
+test('a drop between a deletion and its undo notifies once', async () => {
   const phone = await launchWithAlert();
   await deleteRow(HEADPHONES);
   await phone.postPrice(HEADPHONES.id, '39.99');

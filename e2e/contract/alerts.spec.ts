@@ -63,6 +63,27 @@ test('deleting an alert is idempotent', async ({ device }) => {
   expect(await device.getJson('/alerts')).toEqual([]);
 });
 
+test('a restored alert keeps its target, creation time and status', async ({ device }) => {
+  await device.checkProduct(PRODUCT_ID);
+  const alert = await (await device.saveAlert(PRODUCT_ID, '15')).json();
+  await device.send('DELETE', `/alerts/${PRODUCT_ID}`);
+
+  await expectStatus(device.send('POST', `/alerts/${PRODUCT_ID}/restoration`, alert), 200);
+
+  const { targetPrice, createdAt, status } = alert;
+  expect(await device.getJson('/alerts')).toMatchObject([{ targetPrice, createdAt, status }]);
+});
+
+test('a restoration leaves an existing alert unchanged', async ({ device }) => {
+  await device.checkProduct(PRODUCT_ID);
+  const alert = await (await device.saveAlert(PRODUCT_ID, '15')).json();
+  const body = { ...alert, targetPrice: '10' };
+
+  await expectStatus(device.send('POST', `/alerts/${PRODUCT_ID}/restoration`, body), 200);
+
+  expect(await device.getJson('/alerts')).toMatchObject([{ id: alert.id, targetPrice: '15.00' }]);
+});
+
 test('the 51st alert exceeds the cap', async ({ device }) => {
   test.slow();
   const [extraId, ...productIds] = BULK_PRODUCTS.slice(0, 51).map(({ productId }) => productId);

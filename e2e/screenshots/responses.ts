@@ -8,6 +8,7 @@ export const REVIEWS_PATH = /\/api\/products\/\w+\/reviews/;
 export const PRICES_PATH = /\/api\/products\/\w+\/prices/;
 export const ALERTS_PATH = /\/api\/alerts$/;
 export const ALERT_PATH = /\/api\/alerts\/\w+/;
+export const RESTORATION_PATH = /\/api\/alerts\/\w+\/restoration/;
 
 export function holdResponse(phone: Phone, path: RegExp) {
   return phone.page.route(path, () => undefined);

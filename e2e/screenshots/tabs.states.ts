@@ -9,6 +9,7 @@ import {
   failResponse,
   getTimeHoursAgo,
   holdResponse,
+  RESTORATION_PATH,
 } from './responses';
 
 const { DAYPACK, HEADPHONES, KETTLE, LAPTOP, VACUUM } = catalog;
@@ -89,6 +90,14 @@ captureState('watchlist-delete-failed', async (phone) => {
   await failResponse(phone, ALERT_PATH);
   await phone.deleteRow(VACUUM);
   await phone.getText(/^Couldn’t remove/).waitFor();
+});
+
+captureState('watchlist-undo-failed', async (phone) => {
+  await openWatchlist(phone);
+  await failResponse(phone, RESTORATION_PATH);
+  await phone.deleteRow(VACUUM);
+  await phone.getButton('Undo').tap();
+  await phone.getText(/^Couldn’t put that alert back/).waitFor();
 });
 
 captureState('watchlist-offline', async (phone) => {

@@ -8,7 +8,12 @@ import { useMemo } from 'react';
 
 import { isSameProduct, type ProductKey } from '../lib/productKey';
 import { usePlatform } from '../platform/PlatformContext';
-import { dequeueAlertDeletion, useAlertDeletionStore } from '../store/alertDeletions';
+import {
+  dequeueAlertChange,
+  enqueueAlertChange,
+  useAlertChangeStore,
+  type AlertChange,
+} from '../store/alertChanges';
 import { dismissToast, showToast } from '../store/toast';
 import { useApi } from './ApiContext';
 import { toMarketplaceQuery, type ApiClient } from './client';
@@ -21,7 +26,7 @@ import { useSavedQuery, type SavedQuery } from './useSavedQuery';
 
 export const MAX_ACTIVE_ALERTS = 50;
 
-/** Mutations of one scope run in order, so a queued delete cannot overtake a later save. */
+/** Mutations of one scope run in order, so a queued change cannot overtake a later save. */
 const ALERT_MUTATION_SCOPE = { id: 'alerts' };
 
 function getAlertParams(product: ProductKey): {
@@ -31,22 +36,32 @@ function getAlertParams(product: ProductKey): {
   return { path: { productId: product.productId }, query: toMarketplaceQuery(product) };
 }
 
-async function deleteAlert(api: ApiClient, product: ProductKey): Promise<void> {
-  await api.send((http) => http.DELETE('/alerts/{productId}', { params: getAlertParams(product) }));
+function compareNewestFirst(first: Alert, second: Alert): number {
+  return Date.parse(second.createdAt) - Date.parse(first.createdAt);
 }
 
-/** The device's alerts, without those whose deletion is queued. */
+/** Replaces the alert of `product` with `alert`, or removes it if `alert` is undefined. */
+function replaceAlert(alerts: Alert[], product: ProductKey, alert?: Alert): Alert[] {
+  const otherAlerts = alerts.filter((other) => !isSameProduct(other, product));
+  return otherAlerts.concat(alert ?? []).sort(compareNewestFirst);
+}
+
+function applyChange(alerts: Alert[], { action, alert }: AlertChange): Alert[] {
+  return replaceAlert(alerts, alert, action === 'restore' ? alert : undefined);
+}
+
+/** The device's alerts as they will be once the queued changes are sent. */
 export function useAlerts(): SavedQuery<Alert[]> {
   const api = useApi();
-  const deletions = useAlertDeletionStore((state) => state.deletions);
+  const changes = useAlertChangeStore((state) => state.changes);
   const query = useSavedQuery({
     queryKey: queryKeys.alerts,
     fetchData: () => api.send((http) => http.GET('/alerts')),
     record: savedAlerts,
   });
   const data = useMemo(
-    () => query.data?.filter((alert) => !deletions.some((key) => isSameProduct(key, alert))),
-    [query.data, deletions],
+    () => query.data && changes.reduce(applyChange, query.data),
+    [query.data, changes],
   );
   return { ...query, data };
 }
@@ -61,51 +76,60 @@ export async function reloadAlerts(queryClient: QueryClient): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: queryKeys.alerts });
 }
 
-function compareNewestFirst(first: Alert, second: Alert): number {
-  return Date.parse(second.createdAt) - Date.parse(first.createdAt);
-}
-
 /** Replaces or removes the cached alert of `product` at once, then reloads the list. */
 function updateCachedAlert(queryClient: QueryClient, product: ProductKey, alert?: Alert): void {
   const alerts =
     queryClient.getQueryData<Alert[]>(queryKeys.alerts) ??
     queryClient.getQueryData<Alert[] | null>(queryKeys.getSaved(queryKeys.alerts)) ??
     [];
-  const otherAlerts = alerts.filter((other) => !isSameProduct(other, product));
-  queryClient.setQueryData(
-    queryKeys.alerts,
-    otherAlerts.concat(alert ?? []).sort(compareNewestFirst),
-  );
+  queryClient.setQueryData(queryKeys.alerts, replaceAlert(alerts, product, alert));
   void reloadAlerts(queryClient);
 }
 
-/** Sends the queued deletions due by `time`. A connection error leaves the rest queued. */
-async function sendDeletions(
-  api: ApiClient,
-  queryClient: QueryClient,
-  time: number,
-): Promise<void> {
-  const { deletions } = useAlertDeletionStore.getState();
-  for (const deletion of deletions.filter(({ dueAt }) => dueAt <= time)) {
+/** Resolves with the product's alert after `change`, if it has one. */
+async function sendChange(api: ApiClient, change: AlertChange): Promise<Alert | undefined> {
+  const params = getAlertParams(change.alert);
+  if (change.action === 'delete') {
+    await api.send((http) => http.DELETE('/alerts/{productId}', { params }));
+    return undefined;
+  }
+  const { targetPrice, createdAt, triggeredAt, triggeredPrice } = change.alert;
+  const body = { targetPrice, createdAt, triggeredAt, triggeredPrice };
+  return api.send((http) => http.POST('/alerts/{productId}/restoration', { params, body }));
+}
+
+function reportFailedChange(change: AlertChange): void {
+  if (change.action === 'delete') {
+    showToast({ message: 'Couldn’t remove that alert, so it’s back on your watchlist.' });
+  } else {
+    showToast({
+      message: 'Couldn’t put that alert back. Tap Undo to try again.',
+      onUndo: () => enqueueAlertChange(change),
+    });
+  }
+}
+
+/** Sends the queued changes in order. A connection error leaves the rest queued. */
+async function sendChanges(api: ApiClient, queryClient: QueryClient): Promise<void> {
+  for (const change of useAlertChangeStore.getState().changes) {
     try {
-      await deleteAlert(api, deletion);
-      updateCachedAlert(queryClient, deletion);
+      updateCachedAlert(queryClient, change.alert, await sendChange(api, change));
     } catch (error) {
       if (isConnectionError(error)) {
         throw error;
       }
-      showToast({ message: 'Couldn’t remove that alert, so it’s back on your watchlist.' });
+      reportFailedChange(change);
     }
-    dequeueAlertDeletion(deletion);
+    dequeueAlertChange(change);
   }
 }
 
-export function useSendDueDeletions(): UseMutationResult<void, Error, number> {
+export function useSendAlertChanges(): UseMutationResult<void, Error, void> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
     scope: ALERT_MUTATION_SCOPE,
-    mutationFn: (time) => sendDeletions(api, queryClient, time),
+    mutationFn: () => sendChanges(api, queryClient),
   });
 }
 
@@ -118,9 +142,9 @@ export function useSaveAlert(product: ProductKey): UseMutationResult<Alert, Erro
   return useMutation({
     scope: ALERT_MUTATION_SCOPE,
     mutationFn: async (targetPrice) => {
-      // A save ends every undo period: a deleted alert must not count toward the cap.
+      // A save ends the undo period, since it may take the deleted alert's slot under the cap.
       dismissToast();
-      await sendDeletions(api, queryClient, Infinity);
+      await sendChanges(api, queryClient);
       if ((await pushGateway.getPermission()) !== 'granted') {
         await requestPermission();
       }

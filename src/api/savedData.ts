@@ -28,9 +28,8 @@ export const savedPrices = defineCollection(
   definePartialSchema<PricePoint[]>(pointsSchema),
 );
 
-export const savedAlerts = defineRecord(
-  'alerts',
-  definePartialSchema<Alert[]>(
-    z.array(z.object({ product: productSchema, sparkline: pointsSchema })),
-  ),
+export const savedAlertSchema = definePartialSchema<Alert>(
+  z.object({ product: productSchema, sparkline: pointsSchema }),
 );
+
+export const savedAlerts = defineRecord('alerts', z.array(savedAlertSchema));

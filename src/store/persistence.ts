@@ -1,6 +1,6 @@
 import { serializeProductKey } from '../lib/productKey';
 import type { KeyValueStorage, Unsubscribe } from '../platform/types';
-import { alertDeletionsRecord, useAlertDeletionStore } from './alertDeletions';
+import { alertChangesRecord, useAlertChangeStore } from './alertChanges';
 import { bannersRecord, useBannerStore } from './banners';
 import { historyCollection, replaceHistory, useHistoryStore, type HistoryEntry } from './history';
 import { NO_PENDING_LINKS, pendingLinksRecord, usePendingLinksStore } from './pendingLinks';
@@ -8,16 +8,16 @@ import { DEFAULT_SETTINGS, settingsRecord, useSettingsStore } from './settings';
 import { showToast } from './toast';
 
 export async function loadStores(storage: KeyValueStorage): Promise<void> {
-  const [settings, entries, deletions, pendingLinks, banners] = await Promise.all([
+  const [settings, entries, alertChanges, pendingLinks, banners] = await Promise.all([
     settingsRecord.read(storage),
     historyCollection.readAll(storage),
-    alertDeletionsRecord.read(storage),
+    alertChangesRecord.read(storage),
     pendingLinksRecord.read(storage),
     bannersRecord.read(storage),
   ]);
   useSettingsStore.setState(settings ?? DEFAULT_SETTINGS);
   replaceHistory(entries);
-  useAlertDeletionStore.setState({ deletions: deletions ?? [] });
+  useAlertChangeStore.setState({ changes: alertChanges ?? [] });
   usePendingLinksStore.setState(pendingLinks ?? NO_PENDING_LINKS);
   useBannerStore.setState({ banners: banners ?? [] });
 }
@@ -49,8 +49,8 @@ export function persistStores(storage: KeyValueStorage): Unsubscribe {
     useHistoryStore.subscribe((state, previousState) => {
       writeHistoryChanges(storage, state.entries, previousState.entries).catch(reportWriteFailure);
     }),
-    useAlertDeletionStore.subscribe(({ deletions }) => {
-      alertDeletionsRecord.write(storage, deletions).catch(reportWriteFailure);
+    useAlertChangeStore.subscribe(({ changes }) => {
+      alertChangesRecord.write(storage, changes).catch(reportWriteFailure);
     }),
     usePendingLinksStore.subscribe((pendingLinks) => {
       pendingLinksRecord.write(storage, pendingLinks).catch(reportWriteFailure);

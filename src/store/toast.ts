@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-export const TOAST_DURATION_MS = 4000;
+export const TOAST_DURATION_MS = 6000;
 
 export interface Toast {
   message: string;

@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 import { formatDecimal } from '../../catalog/marketplaces';
-import { serializeAlert } from '../alerts';
+import { serializeAlert, triggerAlerts } from '../alerts';
 import {
   findCheckedProduct,
   getDeviceId,
@@ -16,16 +16,38 @@ import { broadcastFrame, listNotifications } from '../sockets';
 import type { AlertRecord, FakeState, ProductRecord } from '../state';
 
 const MAX_ACTIVE_ALERT_COUNT = 50;
-const ALERT_REQUEST = z.object({
-  targetPrice: z
-    .union([z.number(), z.string()])
-    .transform(String)
-    .pipe(z.string().regex(/^-?\d+(\.\d{1,2}0*)?$/))
-    .transform(Number),
+const AMOUNT = z
+  .union([z.number(), z.string()])
+  .transform(String)
+  .pipe(z.string().regex(/^-?\d+(\.\d{1,2}0*)?$/))
+  .transform(Number);
+const ALERT_REQUEST = z.object({ targetPrice: AMOUNT });
+const DELETED_ALERT = z.object({
+  targetPrice: AMOUNT,
+  createdAt: z.iso.datetime(),
+  triggeredAt: z.iso.datetime().nullable().default(null),
+  triggeredPrice: AMOUNT.nullable().default(null),
 });
 
 function listDeviceAlerts(state: FakeState, deviceId: string): AlertRecord[] {
   return state.alerts.filter((alert) => alert.deviceId === deviceId);
+}
+
+function findAlert(
+  state: FakeState,
+  deviceId: string,
+  record: ProductRecord,
+): AlertRecord | undefined {
+  return listDeviceAlerts(state, deviceId).find((alert) => alert.record === record);
+}
+
+function enforceAlertCap(state: FakeState, deviceId: string, record: ProductRecord): void {
+  const otherActive = listDeviceAlerts(state, deviceId).filter(
+    (alert) => alert.record !== record && !alert.triggeredAt,
+  );
+  if (otherActive.length >= MAX_ACTIVE_ALERT_COUNT) {
+    throw new ProblemError('alertLimitReached');
+  }
 }
 
 function saveAlert(
@@ -41,12 +63,8 @@ function saveAlert(
   if (targetAmount <= 0 || targetAmount >= Number(currentPrice)) {
     throw new ProblemError('targetNotBelowPrice');
   }
-  const deviceAlerts = listDeviceAlerts(state, deviceId);
-  const existing = deviceAlerts.find((alert) => alert.record === record);
-  const otherActive = deviceAlerts.filter((alert) => alert !== existing && !alert.triggeredAt);
-  if (otherActive.length >= MAX_ACTIVE_ALERT_COUNT) {
-    throw new ProblemError('alertLimitReached');
-  }
+  enforceAlertCap(state, deviceId, record);
+  const existing = findAlert(state, deviceId, record);
   const targetPrice = formatDecimal(targetAmount, currency);
   const armed = { targetPrice, triggeredAt: null, triggeredPrice: null };
   if (existing) {
@@ -55,6 +73,33 @@ function saveAlert(
   const createdAt = new Date().toISOString();
   const alert = { id: createUuid(), deviceId, record, createdAt, notifications: [], ...armed };
   state.alerts.unshift(alert);
+  return alert;
+}
+
+function restoreAlert(
+  state: FakeState,
+  deviceId: string,
+  record: ProductRecord,
+  deletedAlert: z.infer<typeof DELETED_ALERT>,
+): AlertRecord {
+  const { targetPrice, createdAt, triggeredAt, triggeredPrice } = deletedAlert;
+  const { currency } = record.product;
+  if (!triggeredAt) {
+    enforceAlertCap(state, deviceId, record);
+  }
+  const alert = {
+    id: createUuid(),
+    deviceId,
+    record,
+    notifications: [],
+    targetPrice: formatDecimal(targetPrice, currency),
+    createdAt,
+    triggeredAt,
+    triggeredPrice: triggeredPrice === null ? null : formatDecimal(triggeredPrice, currency),
+  };
+  state.alerts.push(alert);
+  state.alerts.sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+  triggerAlerts(state, record);
   return alert;
 }
 
@@ -81,6 +126,16 @@ export function addAlertRoutes(app: Hono, state: FakeState): void {
     );
     broadcastFrame(state, deviceId, { type: 'alertsChanged' });
     return context.body(null, 204);
+  });
+
+  app.post('/alerts/:productId/restoration', async (context) => {
+    const deletedAlert = await parseBody(context, DELETED_ALERT);
+    const deviceId = getDeviceId(context);
+    const record = requireCheckedProduct(state, context);
+    const alert =
+      findAlert(state, deviceId, record) ?? restoreAlert(state, deviceId, record, deletedAlert);
+    broadcastFrame(state, deviceId, { type: 'alertsChanged' });
+    return context.json(serializeAlert(state, alert));
   });
 
   app.get('/notifications', (context) =>

@@ -27,8 +27,8 @@ function AlertSheetContent({ product, onClose }: Omit<AlertSheetProps, 'isOpen'>
   const formatPrice = useMoneyFormatter(product.currency);
   const [isSavedAsPaused, setIsSavedAsPaused] = useState(false);
   const productKey = { productId: product.id, marketplace: product.marketplace };
-  const hasAlert = useAlert(productKey) !== undefined;
-  const deleteAlert = useDeleteAlert(productKey);
+  const existingAlert = useAlert(productKey);
+  const deleteAlert = useDeleteAlert();
 
   const handleSaved = (alert: Alert): void => {
     trackEvent('alertSaved');
@@ -43,12 +43,12 @@ function AlertSheetContent({ product, onClose }: Omit<AlertSheetProps, 'isOpen'>
     onClose();
     void pushGateway.openSettings();
   };
-  const stopTracking = (): void => {
+  const stopTracking = (alert: Alert): void => {
     onClose();
-    deleteAlert();
+    deleteAlert(alert);
   };
-  const stopButton = hasAlert && (
-    <TextButton label="Stop tracking" color="danger" onPress={stopTracking} />
+  const stopButton = existingAlert && (
+    <TextButton label="Stop tracking" color="danger" onPress={() => stopTracking(existingAlert)} />
   );
 
   if (isSavedAsPaused) {
@@ -72,7 +72,7 @@ function AlertSheetContent({ product, onClose }: Omit<AlertSheetProps, 'isOpen'>
         </Text>
         <Text color="textMuted">
           {describeMissingPrice(product)}{' '}
-          {hasAlert
+          {existingAlert
             ? 'Your alert stays as it is.'
             : 'You can set an alert once it has a new price.'}
         </Text>

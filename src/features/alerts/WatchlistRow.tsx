@@ -28,7 +28,7 @@ export const WatchlistRow = memo(function WatchlistRow(props: WatchlistRowProps)
   const { alert, onEdit } = props;
   const { product } = alert;
   const cardStyles = useCardStyles();
-  const deleteAlert = useDeleteAlert(alert);
+  const deleteAlert = useDeleteAlert();
   const isCompact = useIsCompact();
   const formatPrice = useMoneyFormatter(product.currency);
   useClock();
@@ -44,7 +44,7 @@ export const WatchlistRow = memo(function WatchlistRow(props: WatchlistRowProps)
     <SwipeRow
       label={`${product.title}. ${badge.label}. Now ${price}, target ${target}. ${statusMessage ?? ''}`}
       onPress={() => openReport(alert)}
-      onDelete={deleteAlert}
+      onDelete={() => deleteAlert(alert)}
       surfaceStyle={cardStyles.surface}
       overlay={
         <View style={styles.editButton}>

@@ -14,6 +14,7 @@ import { Notice } from '../../components/Notice';
 import { Centered, ListGap, Screen, useScrollProps } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { serializeProductKey } from '../../lib/productKey';
 import { openTab } from '../../navigation/routes';
 import { useIsOnline } from '../../store/connection';
 import { showToast } from '../../store/toast';
@@ -65,13 +66,13 @@ export function WatchlistScreen(): ReactElement {
   // The socket reports changes of status, but not every new price.
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
   const [isRefreshing, setIsRefreshing] = useState(false);
-  // The ID stays set while the sheet closes, so that its content does not vanish first.
-  const [sheet, setSheet] = useState({ alertId: '', isOpen: false });
+  // The key stays set while the sheet closes, so that its content does not vanish first.
+  const [sheet, setSheet] = useState({ productKey: '', isOpen: false });
   const editAlert = useCallback(
-    (alert: Alert) => setSheet({ alertId: alert.id, isOpen: true }),
+    (alert: Alert) => setSheet({ productKey: serializeProductKey(alert), isOpen: true }),
     [],
   );
-  const editedAlert = alerts?.find((alert) => alert.id === sheet.alertId);
+  const editedAlert = alerts?.find((alert) => serializeProductKey(alert) === sheet.productKey);
   const activeCount = alerts?.filter((alert) => alert.status !== 'triggered').length;
 
   const refreshAlerts = async (): Promise<void> => {
@@ -111,7 +112,7 @@ export function WatchlistScreen(): ReactElement {
         {...scrollProps}
         ref={listRef}
         data={alerts}
-        keyExtractor={(alert) => alert.id}
+        keyExtractor={serializeProductKey}
         renderItem={({ item }) => <WatchlistRow alert={item} onEdit={editAlert} />}
         ItemSeparatorComponent={ListGap}
         refreshControl={

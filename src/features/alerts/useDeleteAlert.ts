@@ -1,14 +1,17 @@
 import { useTrackEvent } from '../../api/events';
-import type { ProductKey } from '../../lib/productKey';
-import { dequeueAlertDeletion, enqueueAlertDeletion } from '../../store/alertDeletions';
-import { showToast, TOAST_DURATION_MS } from '../../store/toast';
+import type { Alert } from '../../api/types';
+import { enqueueAlertChange } from '../../store/alertChanges';
+import { showToast } from '../../store/toast';
 
-/** Returns a function that queues the deletion of the product's alert and offers to undo it. */
-export function useDeleteAlert(product: ProductKey): () => void {
+/** Returns a function that deletes an alert and offers to restore it. */
+export function useDeleteAlert(): (alert: Alert) => void {
   const trackEvent = useTrackEvent();
-  return () => {
+  return (alert) => {
     trackEvent('alertDeleted');
-    enqueueAlertDeletion(product, TOAST_DURATION_MS);
-    showToast({ message: 'Removed from watchlist', onUndo: () => dequeueAlertDeletion(product) });
+    enqueueAlertChange({ action: 'delete', alert });
+    showToast({
+      message: 'Removed from watchlist',
+      onUndo: () => enqueueAlertChange({ action: 'restore', alert }),
+    });
   };
 }

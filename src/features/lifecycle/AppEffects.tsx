@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useMountEvent } from '../../api/events';
 import { usePlatform } from '../../platform/PlatformContext';
 import { persistStores } from '../../store/persistence';
-import { useAlertDeletionQueue } from '../alerts/useAlertDeletionQueue';
+import { useAlertChangeQueue } from '../alerts/useAlertChangeQueue';
 import { useLiveUpdates } from '../notifications/useLiveUpdates';
 import { usePushSubscription } from '../notifications/usePushSubscription';
 import { useShareBacklog } from '../share/useShareBacklog';
@@ -21,7 +21,7 @@ export function AppEffects(): null {
   useConnectionMonitor();
   useDeviceSync();
   useLiveUpdates();
-  useAlertDeletionQueue();
+  useAlertChangeQueue();
   useSavedDataPruning();
   useShareIntake();
   useShareBacklog();

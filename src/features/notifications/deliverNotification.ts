@@ -5,7 +5,7 @@ import type { Notification } from '../../api/types';
 import { formatMoney, type CurrencyDisplay } from '../../lib/money';
 import { isSameProduct, pickProductKey } from '../../lib/productKey';
 import type { PlatformAdapters, PushNotification } from '../../platform/types';
-import { alertDeletionsRecord } from '../../store/alertDeletions';
+import { alertChangesRecord } from '../../store/alertChanges';
 import { defineRecord } from '../../store/records';
 import { DEFAULT_SETTINGS, settingsRecord } from '../../store/settings';
 
@@ -33,15 +33,16 @@ async function showNotificationOnce(
   notification: Notification,
 ): Promise<boolean> {
   const { storage, pushGateway } = platform;
-  const [shownIds, deletions, settings] = await Promise.all([
+  const [shownIds, alertChanges, settings] = await Promise.all([
     shownIdsRecord.read(storage),
-    alertDeletionsRecord.read(storage),
+    alertChangesRecord.read(storage),
     settingsRecord.read(storage),
   ]);
   if (shownIds?.includes(notification.id)) {
     return true;
   }
-  if (deletions?.some((deletion) => isSameProduct(deletion, notification))) {
+  const queuedChange = alertChanges?.find(({ alert }) => isSameProduct(alert, notification));
+  if (queuedChange?.action === 'delete') {
     return false;
   }
   const { currencyDisplay } = settings ?? DEFAULT_SETTINGS;

@@ -29,16 +29,16 @@ export function serializeAlert(state: FakeState, alert: AlertRecord): Alert {
   };
 }
 
-/** Triggers the watching alerts that the product's current price meets. */
-export function triggerAlerts(state: FakeState, record: ProductRecord): void {
+/** Records `amount` as the product's price and triggers the watching alerts that it meets. */
+export function runAlertJob(state: FakeState, record: ProductRecord, amount: number): void {
   const { id: productId, marketplace, title: productTitle, currency } = record.product;
-  const { currentPrice: price, offerStatus } = record.product;
-  if (offerStatus !== 'new' || price === null) {
-    return;
-  }
+  const price = formatDecimal(amount, currency);
+  const now = new Date().toISOString();
+  record.product = { ...record.product, currentPrice: price, offerStatus: 'new', updatedAt: now };
+  record.prices = recordPrice(record.prices, price);
   for (const alert of state.alerts) {
     const { deviceId, targetPrice } = alert;
-    const isMet = alert.record === record && Number(price) <= Number(targetPrice);
+    const isMet = alert.record === record && amount <= Number(targetPrice);
     if (isMet && getAlertStatus(state, alert) === 'watching') {
       const notification = buildNotification({
         productId,
@@ -48,20 +48,11 @@ export function triggerAlerts(state: FakeState, record: ProductRecord): void {
         price,
         targetPrice,
       });
-      alert.triggeredAt = new Date().toISOString();
+      alert.triggeredAt = now;
       alert.triggeredPrice = price;
       alert.notifications.push(notification);
       broadcastFrame(state, deviceId, { type: 'notification', notification });
       broadcastFrame(state, deviceId, { type: 'alertsChanged' });
     }
   }
-}
-
-/** Records `amount` as the product's price and triggers the watching alerts that it meets. */
-export function runAlertJob(state: FakeState, record: ProductRecord, amount: number): void {
-  const price = formatDecimal(amount, record.product.currency);
-  const updatedAt = new Date().toISOString();
-  record.product = { ...record.product, currentPrice: price, offerStatus: 'new', updatedAt };
-  record.prices = recordPrice(record.prices, price);
-  triggerAlerts(state, record);
 }

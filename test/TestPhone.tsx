@@ -93,7 +93,7 @@ export class TestPhone {
     return () => this.overrides.delete(prefix);
   }
 
-  /** Leaves the next request that matches `prefix` unanswered until the result is called. */
+  /** Leaves the next request that matches `prefix` unanswered until the returned function runs. */
   holdRequest(prefix, respond = (request) => this.server.fetch(request)) {
     let release;
     const released = new Promise((resolve) => (release = resolve));

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { SERVER_ERROR_RETRY_DELAY_MS } from '../src/features/alerts/useAlertChangeQueue';
 import {
   deleteRow,
   HEADPHONES,
@@ -9,7 +10,7 @@ import {
   queryProductRow,
   saveAlert,
 } from './actions';
-import { buildProblem } from './TestPhone';
+import { advanceTime, buildProblem } from './TestPhone';
 
 describe('deleting an alert', () => {
   test('restores the row and says so when the request fails', async () => {
@@ -46,11 +47,13 @@ describe('deleting an alert', () => {
     expect(queryProductRow(HEADPHONES)).toBeNull();
   });
 
-  test('keeps an alert that is saved again during its undo period', async () => {
+  test('keeps an alert that is saved again before the delete has arrived', async () => {
     const phone = await launchWithAlert();
+    const releaseRequest = phone.holdRequest('DELETE /alerts');
     await deleteRow(HEADPHONES);
     await phone.share(HEADPHONES.url);
     await saveAlert('38');
+    await releaseRequest();
     expect(phone.server.listAlerts()).toMatchObject([{ targetPrice: '38.00' }]);
   });
 });
@@ -114,14 +117,24 @@ describe('undoing a deletion', () => {
     expect(phone.server.listAlerts()).toHaveLength(1);
   });
 
-  test('can be repeated after a failure', async () => {
+  test('is sent again after a server error', async () => {
     const phone = await launchWithAlert();
     await deleteRow(HEADPHONES);
     const removeOverride = phone.override('POST /alerts', () => buildProblem(500, 'internal'));
     await pressControl('Undo');
-    expect(screen.getByText(/^Couldn’t put that alert back/)).toBeOnTheScreen();
     removeOverride();
-    await pressControl('Undo');
+    await advanceTime(SERVER_ERROR_RETRY_DELAY_MS / 2);
+    expect(phone.server.listAlerts()).toEqual([]);
+    await advanceTime(SERVER_ERROR_RETRY_DELAY_MS / 2);
     expect(phone.server.listAlerts()).toHaveLength(1);
+  });
+
+  test('removes the row and says so when the server refuses', async () => {
+    const phone = await launchWithAlert();
+    await deleteRow(HEADPHONES);
+    phone.override('POST /alerts', () => buildProblem(409, 'alertLimitReached'));
+    await pressControl('Undo');
+    expect(queryProductRow(HEADPHONES)).toBeNull();
+    expect(screen.getByText(/^Couldn’t put that alert back/)).toBeOnTheScreen();
   });
 });

@@ -71,11 +71,14 @@ test('a failed deletion shows the suppressed notification', async () => {
   expect(listShownNotifications(phone)).toHaveLength(1);
 });
 
-test('a drop between a deletion and its undo notifies once', async () => {
+test('a drop while a deletion and its undo are in flight notifies once', async () => {
   const phone = await launchWithAlert();
+  const releaseRequest = phone.holdRequest('DELETE /alerts');
   await deleteRow(HEADPHONES);
-  await phone.postPrice(HEADPHONES.id, '39.99');
   await pressControl('Undo');
+  await phone.postPrice(HEADPHONES.id, '39.99');
+  await releaseRequest();
+  await phone.postPrice(HEADPHONES.id, '39.99');
   expect(listShownNotifications(phone)).toHaveLength(1);
 });
 

@@ -94,7 +94,7 @@ captureState('watchlist-delete-failed', async (phone) => {
 
 captureState('watchlist-undo-failed', async (phone) => {
   await openWatchlist(phone);
-  await failResponse(phone, RESTORATION_PATH);
+  await failResponse(phone, RESTORATION_PATH, 409, 'alertLimitReached');
   await phone.deleteRow(VACUUM);
   await phone.getButton('Undo').tap();
   await phone.getText(/^Couldn’t put that alert back/).waitFor();

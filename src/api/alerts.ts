@@ -10,14 +10,14 @@ import { isSameProduct, type ProductKey } from '../lib/productKey';
 import { usePlatform } from '../platform/PlatformContext';
 import {
   dequeueAlertChange,
-  enqueueAlertChange,
+  getNextAlertChange,
   useAlertChangeStore,
   type AlertChange,
 } from '../store/alertChanges';
 import { dismissToast, showToast } from '../store/toast';
 import { useApi } from './ApiContext';
 import { toMarketplaceQuery, type ApiClient } from './client';
-import { isConnectionError } from './errors';
+import { isClientError, isConnectionError } from './errors';
 import { useRequestPermission } from './notificationPermission';
 import { queryKeys } from './queryClient';
 import { savedAlerts } from './savedData';
@@ -28,6 +28,11 @@ export const MAX_ACTIVE_ALERTS = 50;
 
 /** Mutations of one scope run in order, so a queued change cannot overtake a later save. */
 const ALERT_MUTATION_SCOPE = { id: 'alerts' };
+
+const CHANGE_FAILURE_MESSAGES = {
+  delete: 'Couldn’t remove that alert, so it’s back on your watchlist.',
+  restore: 'Couldn’t put that alert back. Open the product to set it again.',
+};
 
 function getAlertParams(product: ProductKey): {
   path: { productId: string };
@@ -98,27 +103,21 @@ async function sendChange(api: ApiClient, change: AlertChange): Promise<Alert | 
   return api.send((http) => http.POST('/alerts/{productId}/restoration', { params, body }));
 }
 
-function reportFailedChange(change: AlertChange): void {
-  if (change.action === 'delete') {
-    showToast({ message: 'Couldn’t remove that alert, so it’s back on your watchlist.' });
-  } else {
-    showToast({
-      message: 'Couldn’t put that alert back. Tap Undo to try again.',
-      onUndo: () => enqueueAlertChange(change),
-    });
-  }
+/** A queued restoration holds the only copy of its alert, so it also outlasts a server error. */
+function isRetryable(change: AlertChange, error: unknown): boolean {
+  return change.action === 'restore' ? !isClientError(error) : isConnectionError(error);
 }
 
-/** Sends the queued changes in order. A connection error leaves the rest queued. */
+/** Sends the queued changes in order. A retryable error leaves the rest queued. */
 async function sendChanges(api: ApiClient, queryClient: QueryClient): Promise<void> {
-  for (const change of useAlertChangeStore.getState().changes) {
+  for (let change = getNextAlertChange(); change; change = getNextAlertChange()) {
     try {
       updateCachedAlert(queryClient, change.alert, await sendChange(api, change));
     } catch (error) {
-      if (isConnectionError(error)) {
+      if (isRetryable(change, error)) {
         throw error;
       }
-      reportFailedChange(change);
+      showToast({ message: CHANGE_FAILURE_MESSAGES[change.action] });
     }
     dequeueAlertChange(change);
   }
@@ -142,7 +141,7 @@ export function useSaveAlert(product: ProductKey): UseMutationResult<Alert, Erro
   return useMutation({
     scope: ALERT_MUTATION_SCOPE,
     mutationFn: async (targetPrice) => {
-      // A save ends the undo period, since it may take the deleted alert's slot under the cap.
+      // A save ends the undo period, since a later restoration could exceed MAX_ACTIVE_ALERTS.
       dismissToast();
       await sendChanges(api, queryClient);
       if ((await pushGateway.getPermission()) !== 'granted') {

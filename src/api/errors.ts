@@ -27,6 +27,10 @@ export function getRetryAfterSeconds(error: unknown): number {
   return (error instanceof ApiError && error.retryAfterSeconds) || 0;
 }
 
+export function isClientError(error: unknown): boolean {
+  return error instanceof ApiError && error.status !== null && error.status < 500;
+}
+
 export function isConnectionError(error: unknown): boolean {
   return ['offline', 'timeout'].includes(getErrorCode(error));
 }

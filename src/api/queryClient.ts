@@ -1,7 +1,7 @@
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { serializeProductKey, type ProductKey } from '../lib/productKey';
-import { ApiError } from './errors';
+import { isClientError } from './errors';
 
 const STALE_TIME_MS = 30_000;
 
@@ -16,10 +16,6 @@ export const queryKeys = {
   getPrices: (product: ProductKey) => [...queryKeys.getProduct(product), 'prices'],
   getReviews: (product: ProductKey) => [...queryKeys.getProduct(product), 'reviews'],
 };
-
-function isClientError(error: Error): boolean {
-  return error instanceof ApiError && error.status !== null && error.status < 500;
-}
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

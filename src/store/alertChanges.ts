@@ -24,6 +24,10 @@ export function enqueueAlertChange(change: AlertChange): void {
   }));
 }
 
+export function getNextAlertChange(): AlertChange | undefined {
+  return useAlertChangeStore.getState().changes[0];
+}
+
 /** Compares by identity, so a change that replaced `change` while it was being sent stays queued. */
 export function dequeueAlertChange(change: AlertChange): void {
   useAlertChangeStore.setState(({ changes }) => ({

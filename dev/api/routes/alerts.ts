@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 import { formatDecimal } from '../../catalog/marketplaces';
-import { serializeAlert, triggerAlerts } from '../alerts';
+import { serializeAlert } from '../alerts';
 import {
   findCheckedProduct,
   getDeviceId,
@@ -99,7 +99,6 @@ function restoreAlert(
   };
   state.alerts.push(alert);
   state.alerts.sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
-  triggerAlerts(state, record);
   return alert;
 }
 

@@ -133,8 +133,8 @@ pub async fn watch_product(executor: impl PgExecutor<'_>, key: &ProductKey) -> s
     Ok(())
 }
 
-/// Makes due the products whose price met the device's target while its alerts were paused or
-/// deleted, so that a fresh price, not a stored one, triggers them.
+/// Makes due the products whose price met the device's target while its alerts were paused, so
+/// that a fresh price, not a stored one, triggers them.
 pub async fn expedite_met_targets(
     executor: impl PgExecutor<'_>,
     device_id: DeviceId,

@@ -1,3 +1,4 @@
+use futures_util::future::join_all;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
@@ -70,7 +71,7 @@ async fn a_triggered_alert_does_not_notify_again(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_target_that_was_met_during_the_deletion_triggers_at_the_next_tick(pool: PgPool) {
+async fn a_target_that_was_met_during_the_deletion_triggers_at_the_next_check(pool: PgPool) {
     let (app, device) = TestApp::start_with_device(pool).await;
     app.watch_product(&device, KETTLE).await;
     app.register_device().await.save_alert(KETTLE, "10").await;
@@ -78,7 +79,7 @@ async fn a_target_that_was_met_during_the_deletion_triggers_at_the_next_tick(poo
     app.observe_price(KETTLE, "39.99").await;
 
     restore_alert(&device, KETTLE, &deleted).await;
-    app.check_due_products().await;
+    app.check_watched_products().await;
 
     let notifications = device.list_notifications().await;
     assert_eq!(pluck(&notifications, "price"), ["39.99"]);
@@ -129,6 +130,35 @@ async fn the_cap_of_50_applies_to_an_armed_alert_only(pool: PgPool) {
 
     armed.assert_problem(409, "alertLimitReached");
     triggered.expect_status(200);
+}
+
+#[sqlx::test]
+async fn the_cap_holds_under_simultaneous_restorations(pool: PgPool) {
+    let (app, device) = TestApp::start_with_device(pool).await;
+    let product_ids = app.create_products(60).await;
+    let alert = build_armed_alert();
+
+    join_all(
+        product_ids
+            .iter()
+            .map(|id| restore_alert(&device, id, &alert)),
+    )
+    .await;
+
+    assert_eq!(app.count_rows("alerts").await, 50);
+}
+
+#[sqlx::test]
+async fn a_restoration_causes_no_early_check(pool: PgPool) {
+    let (app, device) = TestApp::start_with_device(pool).await;
+    app.check_page(&device, &TestPage::new(KETTLE, "39.99"))
+        .await;
+
+    restore_alert(&device, KETTLE, &build_armed_alert())
+        .await
+        .expect_status(200);
+
+    assert_eq!(app.check_due_products().await.checked_count, 0);
 }
 
 #[sqlx::test]

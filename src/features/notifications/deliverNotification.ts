@@ -41,8 +41,8 @@ async function showNotificationOnce(
   if (shownIds?.includes(notification.id)) {
     return true;
   }
-  const queuedChange = alertChanges?.find(({ alert }) => isSameProduct(alert, notification));
-  if (queuedChange?.action === 'delete') {
+  // Even with a restoration queued, the deletion before it may still remove this notification.
+  if (alertChanges?.some(({ alert }) => isSameProduct(alert, notification))) {
     return false;
   }
   const { currencyDisplay } = settings ?? DEFAULT_SETTINGS;

@@ -16,7 +16,7 @@ use crate::services::devices::{DeviceId, lock_device};
 use crate::services::error::{ApiError, ApiResult};
 use crate::services::live_updates::announce_alert_changes;
 use crate::services::money::MoneyInput;
-use crate::services::price_schedule::{expedite_met_targets, watch_product};
+use crate::services::price_schedule::watch_product;
 
 /// A triggered alert also keeps its product watched, so restorations must not add them without
 /// bound.
@@ -52,9 +52,11 @@ pub async fn restore_alert(
     let mut transaction = pool.begin().await?;
     lock_device(&mut transaction, device_id).await?;
     lock_product(&mut transaction, key).await?;
+    // FOR KEY SHARE keeps an existing alert from being deleted before it is loaded.
     let alert_id = sqlx::query_scalar!(
         r#"WITH existing AS (
                SELECT id FROM alerts WHERE device_id = $1 AND marketplace = $2 AND product_id = $3
+               FOR KEY SHARE
            ), inserted AS (
                INSERT INTO alerts (device_id, marketplace, product_id, target_price, created_at,
                                    triggered_at, triggered_price)
@@ -78,8 +80,6 @@ pub async fn restore_alert(
     .await?
     .ok_or(ApiError::AlertLimitReached { limit, statuses })?;
     watch_product(&mut *transaction, key).await?;
-    // The price may have met the target while the alert was deleted.
-    expedite_met_targets(&mut *transaction, device_id).await?;
     announce_alert_changes(&mut *transaction, &[device_id.0]).await?;
     let mut alerts = load_alerts(&mut *transaction, device_id, Some(alert_id)).await?;
     transaction.commit().await?;

@@ -19,6 +19,7 @@ function findChromium(): string | undefined {
 
 export default defineConfig<ContractOptions>({
   outputDir: 'output/playwright',
+  globalSetup: require.resolve('./e2e/support/warmUpPreview'),
   forbidOnly: Boolean(process.env.CI),
   // All tests share one store, whose prices they change.
   workers: 1,

@@ -6,6 +6,9 @@ use fairstar::cli::Cli;
 use tracing::level_filters::LevelFilter;
 use tracing_subscriber::EnvFilter;
 
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+
 const LIBRARY_LOG_DIRECTIVES: [&str; 4] = [
     // Logs frame contents, which include the device ID, at its verbose levels.
     "tungstenite=off",

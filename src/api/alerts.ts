@@ -14,13 +14,13 @@ import {
   useAlertChangeStore,
   type AlertChange,
 } from '../store/alertChanges';
+import { savedAlerts } from '../store/savedData';
 import { dismissToast, showToast } from '../store/toast';
 import { useApi } from './ApiContext';
 import { toMarketplaceQuery, type ApiClient } from './client';
 import { isClientError, isConnectionError } from './errors';
 import { useRequestPermission } from './notificationPermission';
 import { queryKeys } from './queryClient';
-import { savedAlerts } from './savedData';
 import type { Alert } from './types';
 import { useSavedQuery, type SavedQuery } from './useSavedQuery';
 
@@ -103,7 +103,7 @@ async function sendChange(api: ApiClient, change: AlertChange): Promise<Alert | 
   return api.send((http) => http.POST('/alerts/{productId}/restoration', { params, body }));
 }
 
-/** A queued restoration holds the only copy of its alert, so it also outlasts a server error. */
+/** A queued restoration holds the only copy of its alert, so a 5xx status is retried too. */
 function isRetryable(change: AlertChange, error: unknown): boolean {
   return change.action === 'restore' ? !isClientError(error) : isConnectionError(error);
 }

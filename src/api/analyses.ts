@@ -4,12 +4,12 @@ import { useMemo } from 'react';
 import { serializeProductKey, type ProductKey } from '../lib/productKey';
 import { usePlatform } from '../platform/PlatformContext';
 import { reportWriteFailure } from '../store/persistence';
+import { savedReports } from '../store/savedData';
 import { useApi } from './ApiContext';
 import { toMarketplaceQuery, type ApiClient } from './client';
 import { queryKeys } from './queryClient';
 import { recordView } from './recordView';
 import { requireReport, runAnalysis, type AnalysisProgress } from './runAnalysis';
-import { savedReports } from './savedData';
 import type { Report } from './types';
 import { useSavedQuery, type SavedQuery } from './useSavedQuery';
 

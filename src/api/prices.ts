@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
 import { serializeProductKey, type ProductKey } from '../lib/productKey';
+import { savedPrices } from '../store/savedData';
 import { useApi } from './ApiContext';
 import { toMarketplaceQuery } from './client';
 import { queryKeys } from './queryClient';
-import { savedPrices } from './savedData';
 import type { PricePoint } from './types';
 import { useSavedQuery, type SavedQuery } from './useSavedQuery';
 

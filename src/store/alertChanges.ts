@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import { savedAlertSchema } from '../api/savedData';
 import { isSameProduct } from '../lib/productKey';
 import { defineRecord } from './records';
+import { savedAlertSchema } from './savedData';
 
 const alertChangeSchema = z.object({
   action: z.enum(['delete', 'restore']),

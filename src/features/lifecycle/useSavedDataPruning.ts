@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
 import { useAlerts } from '../../api/alerts';
-import { savedPrices, savedReports } from '../../api/savedData';
 import { serializeProductKey } from '../../lib/productKey';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useHistoryStore } from '../../store/history';
 import { reportWriteFailure } from '../../store/persistence';
+import { savedPrices, savedReports } from '../../store/savedData';
 import { TOAST_DURATION_MS } from '../../store/toast';
 
 /** A price history can hold thousands of points, so fewer are kept than reports. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { defineCollection, defineRecord } from '../store/records';
-import type { Alert, PricePoint, Report } from './types';
+import type { Alert, PricePoint, Report } from '../api/types';
+import { defineCollection, defineRecord } from './records';
 
 /** Checks the main fields of a saved response. The rest was typed when it was written. */
 function definePartialSchema<Value>(schema: z.ZodType): z.ZodType<Value> {

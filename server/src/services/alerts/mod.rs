@@ -90,11 +90,7 @@ pub async fn save_alert(
         limit: MAX_ARMED_ALERTS,
         statuses: ARMED_STATUSES,
     })?;
-    watch_product(&mut *transaction, key).await?;
-    announce_alert_changes(&mut *transaction, &[device_id.0]).await?;
-    let mut alerts = load_alerts(&mut *transaction, device_id, Some(alert_id)).await?;
-    transaction.commit().await?;
-    Ok(alerts.pop().context("the saved alert is missing")?)
+    commit_alert(transaction, device_id, key, alert_id).await
 }
 
 /// Returns the device's alerts, newest first, with one query however many there are.
@@ -148,6 +144,20 @@ pub async fn trigger_alerts(
     .fetch_all(&mut **transaction)
     .await?;
     announce_alert_changes(&mut **transaction, &device_ids).await
+}
+
+/// Marks the product as watched, announces the change, commits, and returns the alert `alert_id`.
+async fn commit_alert(
+    mut transaction: PgTransaction<'_>,
+    device_id: DeviceId,
+    key: &ProductKey,
+    alert_id: Uuid,
+) -> ApiResult<Alert> {
+    watch_product(&mut *transaction, key).await?;
+    announce_alert_changes(&mut *transaction, &[device_id.0]).await?;
+    let mut alerts = load_alerts(&mut *transaction, device_id, Some(alert_id)).await?;
+    transaction.commit().await?;
+    Ok(alerts.pop().context("the saved alert is missing")?)
 }
 
 fn parse_price(field: &str, price: &MoneyInput, key: &ProductKey) -> ApiResult<Decimal> {

@@ -3,7 +3,6 @@
 
 use std::ops::RangeInclusive;
 
-use anyhow::Context;
 use chrono::{DateTime, Datelike, Utc};
 use rust_decimal::Decimal;
 use serde::Deserialize;
@@ -11,12 +10,10 @@ use sqlx::PgPool;
 use storefront::ProductKey;
 use utoipa::ToSchema;
 
-use super::{ARMED_STATUSES, Alert, MAX_ARMED_ALERTS, load_alerts, lock_product, parse_price};
+use super::{ARMED_STATUSES, Alert, MAX_ARMED_ALERTS, commit_alert, lock_product, parse_price};
 use crate::services::devices::{DeviceId, lock_device};
 use crate::services::error::{ApiError, ApiResult};
-use crate::services::live_updates::announce_alert_changes;
 use crate::services::money::MoneyInput;
-use crate::services::price_schedule::watch_product;
 
 /// A triggered alert also keeps its product watched, so restorations must not add them without
 /// bound.
@@ -79,11 +76,7 @@ pub async fn restore_alert(
     .fetch_optional(&mut *transaction)
     .await?
     .ok_or(ApiError::AlertLimitReached { limit, statuses })?;
-    watch_product(&mut *transaction, key).await?;
-    announce_alert_changes(&mut *transaction, &[device_id.0]).await?;
-    let mut alerts = load_alerts(&mut *transaction, device_id, Some(alert_id)).await?;
-    transaction.commit().await?;
-    Ok(alerts.pop().context("the restored alert is missing")?)
+    commit_alert(transaction, device_id, key, alert_id).await
 }
 
 fn parse_trigger(

@@ -40,8 +40,9 @@ describe('deleting an alert', () => {
 
   test('keeps the row hidden while the list cannot be loaded', async () => {
     const phone = await launchWithAlert();
-    phone.override('GET /alerts', () => buildProblem(500, 'internal'));
+    phone.holdRequest('DELETE /alerts');
     await deleteRow(HEADPHONES);
+    phone.override('GET /alerts', () => buildProblem(500, 'internal'));
     await phone.restart();
     await openTab('Watchlist');
     expect(queryProductRow(HEADPHONES)).toBeNull();
